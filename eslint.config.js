@@ -1,0 +1,58 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+// A directory may import only from those after it.
+const LAYERS = [
+  "app",
+  "components",
+  "hooks",
+  "store",
+  "sync",
+  "database",
+  "api",
+  "device",
+  "domain",
+  "generated",
+  "constants",
+  "locales",
+];
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+function restrictLayerImports(layer, index) {
+  const patterns = [
+    { group: ["@/dev/*", "@/e2e/*"], message: "Only dev/ and tests import development code." },
+    { group: ["@/device/native/*"], message: "Only the entry points import native adapters." },
+    { group: ["../*"], message: "Import other directories through the @/ alias." },
+    ...LAYERS.slice(0, index).map((upperLayer) => ({
+      group: [`@/${upperLayer}/*`],
+      message: `${layer}/ is below ${upperLayer}/ and must not import it.`,
+    })),
+  ];
+  return {
+    files: [`${layer}/**`],
+    ignores: TEST_FILES,
+    rules: { "no-restricted-imports": ["error", { patterns }] },
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "server", "android", "ios", "playwright-report"]),
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      // tsc checks the same, without parsing every dependency a second time.
+      "import/namespace": "off",
+      "import/named": "off",
+      "import/default": "off",
+      "import/export": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  ...LAYERS.map(restrictLayerImports),
+]);
