@@ -1,0 +1,31 @@
+"""Assembles the FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from berm.context import AppContext, Clock, get_system_time
+from berm.database import create_engine
+from berm.error_handlers import register_error_handlers
+from berm.routes import router
+from berm.settings import Settings
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    yield
+    await context.engine.dispose()
+
+
+def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
+    # The default documentation pages load their scripts from a third-party CDN.
+    app = FastAPI(title="Berm", lifespan=manage_lifespan, docs=None)
+    engine = create_engine(settings)
+    create_session = async_sessionmaker(engine, expire_on_commit=False)
+    app.state.context = AppContext(settings, engine, create_session, clock)
+    register_error_handlers(app)
+    app.include_router(router)
+    return app

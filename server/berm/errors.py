@@ -1,0 +1,67 @@
+"""The catalogue of API errors. The app translates each `ErrorCode` into its own text."""
+
+from enum import StrEnum
+from typing import Self
+
+from pydantic import JsonValue
+
+from berm.schemas import ResponseModel
+
+
+class ErrorCode(StrEnum):
+    http_status: int
+
+    def __new__(cls, code: str, http_status: int = 500) -> Self:
+        member = str.__new__(cls, code)
+        member._value_ = code
+        member.http_status = http_status
+        return member
+
+    # General
+    BAD_REQUEST = "bad_request", 400
+    UNAUTHENTICATED = "unauthenticated", 401
+    FORBIDDEN = "forbidden", 403
+    NOT_FOUND = "not_found", 404
+    METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    PAYLOAD_TOO_LARGE = "payload_too_large", 413
+    VALIDATION_FAILED = "validation_failed", 422
+    RATE_LIMITED = "rate_limited", 429
+    SERVICE_UNAVAILABLE = "service_unavailable", 503
+
+    # Accounts
+    MEMBERSHIP_REQUIRED = "membership_required", 403
+
+    # Team
+
+    # Reports
+    STATUS_CONFLICT = "status_conflict", 409
+
+    # Projects
+
+    # Exports and imports
+
+
+class ErrorResponse(ResponseModel):
+    """For `validation_failed`, `details.fields` maps each invalid field to its reason."""
+
+    code: ErrorCode
+    message: str
+    details: dict[str, JsonValue]
+
+
+class ApiError(Exception):
+    def __init__(
+        self, code: ErrorCode, message: str, details: dict[str, JsonValue] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.code = code
+        self.message = message
+        self.details = details or {}
+
+
+class InvalidFieldError(ApiError):
+    """A validation failure that the request schema cannot detect; `field` is its JSON name."""
+
+    def __init__(self, field: str, reason: str) -> None:
+        details: dict[str, JsonValue] = {"fields": {field: reason}}
+        super().__init__(ErrorCode.VALIDATION_FAILED, f"{field}: {reason}", details)

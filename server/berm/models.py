@@ -1,0 +1,11 @@
+"""Imports every model, so that `Base.metadata` holds all tables and foreign keys resolve."""
+
+import berm.accounts.models
+import berm.activity.models
+import berm.members.models
+import berm.organisations.models
+import berm.projects.models
+import berm.reports.models  # noqa: F401
+from berm.database import Base
+
+metadata = Base.metadata

@@ -1,0 +1,16 @@
+"""All routes of the API."""
+
+from fastapi import APIRouter
+
+from berm import health
+from berm.errors import ErrorResponse
+
+router = APIRouter(
+    responses={
+        "4XX": {"model": ErrorResponse, "description": "The request was refused"},
+        503: {"model": ErrorResponse, "description": "Temporarily unavailable; retry"},
+    },
+    generate_unique_id_function=lambda route: route.name,
+)
+
+router.include_router(health.router)

@@ -1,0 +1,38 @@
+"""Configuration, read from the environment."""
+
+from pathlib import Path
+
+from pydantic import AnyHttpUrl, AnyUrl, Field, PostgresDsn, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import URL, make_url
+
+MIN_DISTINCT_SECRET_CHARACTERS = 12
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(str(self.database_url)).set(drivername="postgresql+psycopg")
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
+    public_url: AnyHttpUrl
+    smtp_url: AnyUrl
+    mail_from: str
+    media_directory: Path
+    celery_broker_url: str | None = None
+    push_relay_url: AnyHttpUrl | None = None
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def reject_placeholder_secret(cls, secret: SecretStr) -> SecretStr:
+        if len(set(secret.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
+            raise ValueError("JWT_SECRET must be random; generate it with `openssl rand -hex 32`")
+        return secret

@@ -1,0 +1,15 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+
+from berm.models import metadata
+
+
+async def test_migrations_produce_the_schema_of_the_models(context):
+    async with context.engine.connect() as connection:
+        differences = await connection.run_sync(
+            lambda sync_connection: compare_metadata(
+                MigrationContext.configure(sync_connection), metadata
+            )
+        )
+
+    assert differences == []
