@@ -1,0 +1,4 @@
+export type ConnectivityService = {
+  /** Calls `listener` with the current state and with each change, until unsubscribed. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+};

@@ -1,0 +1,3 @@
+import type { bulk as source } from "@/locales/en/bulk";
+
+export const bulk: typeof source = {};

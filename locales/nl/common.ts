@@ -1,0 +1,3 @@
+import type { common as source } from "@/locales/en/common";
+
+export const common: typeof source = {};

@@ -1,0 +1,3 @@
+import type { dashboard as source } from "@/locales/en/dashboard";
+
+export const dashboard: typeof source = {};

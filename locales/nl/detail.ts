@@ -1,0 +1,3 @@
+import type { detail as source } from "@/locales/en/detail";
+
+export const detail: typeof source = {};

@@ -1,0 +1,3 @@
+import type { editor as source } from "@/locales/en/editor";
+
+export const editor: typeof source = {};

@@ -1,0 +1,3 @@
+import type { exportText as source } from "@/locales/en/exports";
+
+export const exportText: typeof source = {};

@@ -1,0 +1,3 @@
+import type { map as source } from "@/locales/en/map";
+
+export const map: typeof source = {};

@@ -1,0 +1,3 @@
+import type { plan as source } from "@/locales/en/plan";
+
+export const plan: typeof source = {};

@@ -1,0 +1,3 @@
+import type { reports as source } from "@/locales/en/reports";
+
+export const reports: typeof source = {};

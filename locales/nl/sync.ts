@@ -1,0 +1,3 @@
+import type { sync as source } from "@/locales/en/sync";
+
+export const sync: typeof source = {};

@@ -1,0 +1,3 @@
+import type { team as source } from "@/locales/en/team";
+
+export const team: typeof source = {};
