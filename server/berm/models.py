@@ -2,7 +2,9 @@
 
 import berm.accounts.models
 import berm.activity.models
+import berm.invitations.models
 import berm.members.models
+import berm.notifications.models
 import berm.organisations.models
 import berm.projects.models
 import berm.reports.models  # noqa: F401

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from berm import health
 from berm.errors import ErrorResponse
+from berm.members.router import router as members_router
 
 router = APIRouter(
     responses={
@@ -14,3 +15,4 @@ router = APIRouter(
 )
 
 router.include_router(health.router)
+router.include_router(members_router)

@@ -156,6 +156,31 @@ def upgrade() -> None:
         op.f("ix_activity_events_org_id_at"), "activity_events", ["org_id", "at"], unique=False
     )
     op.create_table(
+        "invitations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invited_by"],
+            ["users.id"],
+            name=op.f("fk_invitations_invited_by"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_invitations_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invitations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invitations_token_hash")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_invitations_user_id")),
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -336,6 +361,53 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_comments_report_id"), "comments", ["report_id"], unique=False)
     op.create_table(
+        "inbox_items",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "assignment",
+                "comment",
+                "work_returned",
+                "urgent_report",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("excerpt", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_inbox_items_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_inbox_items_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["reports.id"], name=op.f("fk_inbox_items_report_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inbox_items")),
+    )
+    op.create_index(
+        op.f("ix_inbox_items_recipient_id_id"), "inbox_items", ["recipient_id", "id"], unique=False
+    )
+    op.create_index(op.f("ix_inbox_items_report_id"), "inbox_items", ["report_id"], unique=False)
+    op.create_index(
+        "ix_inbox_items_unread",
+        "inbox_items",
+        ["recipient_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -427,6 +499,14 @@ def downgrade() -> None:
     op.drop_table("status_changes")
     op.drop_index(op.f("ix_photos_report_id"), table_name="photos")
     op.drop_table("photos")
+    op.drop_index(
+        "ix_inbox_items_unread",
+        table_name="inbox_items",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_inbox_items_report_id"), table_name="inbox_items")
+    op.drop_index(op.f("ix_inbox_items_recipient_id_id"), table_name="inbox_items")
+    op.drop_table("inbox_items")
     op.drop_index(op.f("ix_comments_report_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(
@@ -441,6 +521,7 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_table("project_members")
     op.drop_table("projects")
+    op.drop_table("invitations")
     op.drop_index(op.f("ix_activity_events_org_id_at"), table_name="activity_events")
     op.drop_table("activity_events")
     op.drop_index(
