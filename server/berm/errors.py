@@ -36,7 +36,9 @@ class ErrorCode(StrEnum):
     # Reports
     STATUS_CONFLICT = "status_conflict", 409
 
-    # Projects
+    # Projects and positions
+    PROJECT_CODE_TAKEN = "project_code_taken", 409
+    LOCATION_SHARING_DISABLED = "location_sharing_disabled", 403
 
     # Exports and imports
 

@@ -6,6 +6,7 @@ import berm.invitations.models
 import berm.members.models
 import berm.notifications.models
 import berm.organisations.models
+import berm.positions.models
 import berm.projects.models
 import berm.reports.models  # noqa: F401
 from berm.database import Base

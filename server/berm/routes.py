@@ -3,8 +3,11 @@
 from fastapi import APIRouter
 
 from berm import health
+from berm.dashboard.router import router as dashboard_router
 from berm.errors import ErrorResponse
 from berm.members.router import router as members_router
+from berm.positions.router import router as positions_router
+from berm.projects.router import router as projects_router
 
 router = APIRouter(
     responses={
@@ -16,3 +19,6 @@ router = APIRouter(
 
 router.include_router(health.router)
 router.include_router(members_router)
+router.include_router(projects_router)
+router.include_router(positions_router)
+router.include_router(dashboard_router)

@@ -181,6 +181,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_invitations_user_id")),
     )
     op.create_table(
+        "member_positions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organisations.id"],
+            name=op.f("fk_member_positions_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_member_positions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_member_positions")),
+    )
+    op.create_index(
+        op.f("ix_member_positions_org_id"), "member_positions", ["org_id"], unique=False
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -521,6 +542,8 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_table("project_members")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_member_positions_org_id"), table_name="member_positions")
+    op.drop_table("member_positions")
     op.drop_table("invitations")
     op.drop_index(op.f("ix_activity_events_org_id_at"), table_name="activity_events")
     op.drop_table("activity_events")

@@ -1,0 +1,51 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from berm.access.dependencies import CurrentUser, require_permission
+from berm.access.permissions import Permission
+from berm.context import Now, Session
+from berm.members.models import User
+from berm.projects import service
+from berm.projects.queries import load_project, load_projects
+from berm.projects.schemas import (
+    ProjectCreateRequest,
+    ProjectListResponse,
+    ProjectMembersRequest,
+    ProjectResponse,
+    ProjectUpdateRequest,
+)
+
+router = APIRouter(prefix="/projects", tags=["projects"])
+
+ProjectManager = Annotated[User, Depends(require_permission(Permission.MANAGE_PROJECTS))]
+
+
+@router.get("")
+async def list_projects(session: Session, user: CurrentUser, now: Now) -> ProjectListResponse:
+    return ProjectListResponse(items=await load_projects(session, user.org_id, now))
+
+
+@router.post("", status_code=201)
+async def create_project(
+    body: ProjectCreateRequest, session: Session, user: ProjectManager, now: Now
+) -> ProjectResponse:
+    project = await service.create_project(session, user, body, now)
+    return await load_project(session, project, now)
+
+
+@router.patch("/{project_id}")
+async def update_project(
+    project_id: UUID, body: ProjectUpdateRequest, session: Session, user: ProjectManager, now: Now
+) -> ProjectResponse:
+    project = await service.update_project(session, user, project_id, body)
+    return await load_project(session, project, now)
+
+
+@router.put("/{project_id}/members")
+async def set_project_members(
+    project_id: UUID, body: ProjectMembersRequest, session: Session, user: ProjectManager, now: Now
+) -> ProjectResponse:
+    project = await service.set_project_members(session, user, project_id, body.member_ids, now)
+    return await load_project(session, project, now)
