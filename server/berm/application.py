@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from berm.context import AppContext, Clock, get_system_time
 from berm.database import create_engine
+from berm.delivery.job_queue import JobQueue
 from berm.error_handlers import register_error_handlers
 from berm.routes import router
 from berm.settings import Settings
@@ -17,6 +18,7 @@ from berm.settings import Settings
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     yield
+    context.job_queue.close()
     await context.engine.dispose()
 
 
@@ -24,8 +26,11 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     # The default documentation pages load their scripts from a third-party CDN.
     app = FastAPI(title="Berm", lifespan=manage_lifespan, docs=None)
     engine = create_engine(settings)
-    create_session = async_sessionmaker(engine, expire_on_commit=False)
-    app.state.context = AppContext(settings, engine, create_session, clock)
+    job_queue = JobQueue(settings)
+    create_session = async_sessionmaker(
+        engine, expire_on_commit=False, info={"job_queue": job_queue}
+    )
+    app.state.context = AppContext(settings, engine, create_session, clock, job_queue)
     register_error_handlers(app)
     app.include_router(router)
     return app

@@ -9,6 +9,7 @@ from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 from starlette.requests import HTTPConnection
 
+from berm.delivery.job_queue import JobQueue
 from berm.settings import Settings
 
 Clock = Callable[[], datetime]
@@ -24,6 +25,7 @@ class AppContext:
     engine: AsyncEngine
     create_session: async_sessionmaker[AsyncSession]
     clock: Clock
+    job_queue: JobQueue
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

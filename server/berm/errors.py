@@ -30,6 +30,9 @@ class ErrorCode(StrEnum):
 
     # Accounts
     MEMBERSHIP_REQUIRED = "membership_required", 403
+    CODE_INCORRECT = "code_incorrect", 401
+    CODE_EXPIRED = "code_expired", 401
+    ALREADY_MEMBER = "already_member", 409
 
     # Team
 

@@ -2,12 +2,14 @@
 
 import berm.accounts.models
 import berm.activity.models
+import berm.delivery.models
 import berm.invitations.models
 import berm.members.models
 import berm.notifications.models
 import berm.organisations.models
 import berm.positions.models
 import berm.projects.models
+import berm.rate_limits.models
 import berm.reports.models  # noqa: F401
 from berm.database import Base
 

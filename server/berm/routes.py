@@ -3,9 +3,12 @@
 from fastapi import APIRouter
 
 from berm import health
+from berm.accounts.auth_router import router as auth_router
+from berm.accounts.me_router import router as me_router
 from berm.dashboard.router import router as dashboard_router
 from berm.errors import ErrorResponse
 from berm.members.router import router as members_router
+from berm.organisations.router import router as organisations_router
 from berm.positions.router import router as positions_router
 from berm.projects.router import router as projects_router
 
@@ -18,6 +21,9 @@ router = APIRouter(
 )
 
 router.include_router(health.router)
+router.include_router(auth_router)
+router.include_router(me_router)
+router.include_router(organisations_router)
 router.include_router(members_router)
 router.include_router(projects_router)
 router.include_router(positions_router)

@@ -29,6 +29,13 @@ class Settings(DatabaseSettings):
     media_directory: Path
     celery_broker_url: str | None = None
     push_relay_url: AnyHttpUrl | None = None
+    # Per hour. A whole crew may sign in from one depot's network.
+    sign_in_requests_per_ip: int = Field(default=300, gt=0)
+
+    @property
+    def broker_url(self) -> str:
+        database_url = self.sqlalchemy_url.render_as_string(hide_password=False)
+        return self.celery_broker_url or f"sqla+{database_url}"
 
     @field_validator("jwt_secret")
     @classmethod

@@ -36,6 +36,7 @@ def settings(database_url, tmp_path_factory):
         public_url="https://berm.example",
         smtp_url="smtp://127.0.0.1:1025",
         mail_from="Berm <berm@example.com>",
+        celery_broker_url="memory://",
         media_directory=tmp_path_factory.mktemp("media"),
     )
 

@@ -34,4 +34,20 @@ class SignIn(Base):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     push_token: Mapped[str | None] = mapped_column(unique=True)
+    # The number of rotations of the refresh token, and the time of the last one.
+    refresh_generation: Mapped[int] = mapped_column(default=0)
+    refreshed_at: Mapped[datetime] = mapped_column(
+        default=lambda context: context.get_current_parameters()["created_at"]
+    )
     created_at: Mapped[datetime]
+
+
+class SignInCode(Base):
+    """The current one-time code of an address, which need not have an account yet."""
+
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    failed_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -1,6 +1,8 @@
-"""Signed tokens."""
+"""Signed tokens. The audience claim keeps one kind from being accepted as the other."""
 
+from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -10,7 +12,15 @@ from berm.settings import Settings
 
 ALGORITHM = "HS256"
 ACCESS_AUDIENCE = "access"
+REFRESH_AUDIENCE = "refresh"
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+
+
+@dataclass(frozen=True)
+class RefreshClaims:
+    sign_in_id: UUID
+    generation: int
 
 
 def encode_access_token(settings: Settings, sign_in_id: UUID, now: datetime) -> str:
@@ -18,14 +28,23 @@ def encode_access_token(settings: Settings, sign_in_id: UUID, now: datetime) -> 
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
-def decode_access_token(settings: Settings, token: str, now: datetime) -> UUID:
-    """Return the id of the token's sign-in."""
+def encode_refresh_token(settings: Settings, refresh: RefreshClaims, issued_at: datetime) -> str:
+    claims = {
+        "sub": str(refresh.sign_in_id),
+        "aud": REFRESH_AUDIENCE,
+        "exp": issued_at + REFRESH_TOKEN_LIFETIME,
+        "generation": refresh.generation,
+    }
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
+def decode_claims(settings: Settings, token: str, audience: str, now: datetime) -> dict[str, Any]:
     try:
         claims = jwt.decode(
             token,
             settings.jwt_secret.get_secret_value(),
             [ALGORITHM],
-            audience=ACCESS_AUDIENCE,
+            audience=audience,
             # PyJWT reads the system clock; expiry is checked against `now` below.
             options={"verify_exp": False, "require": ["exp", "sub"]},
         )
@@ -33,4 +52,14 @@ def decode_access_token(settings: Settings, token: str, now: datetime) -> UUID:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token is invalid") from error
     if claims["exp"] <= now.timestamp():
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The token has expired")
-    return UUID(claims["sub"])
+    return claims
+
+
+def decode_access_token(settings: Settings, token: str, now: datetime) -> UUID:
+    """Return the id of the token's sign-in."""
+    return UUID(decode_claims(settings, token, ACCESS_AUDIENCE, now)["sub"])
+
+
+def decode_refresh_token(settings: Settings, token: str, now: datetime) -> RefreshClaims:
+    claims = decode_claims(settings, token, REFRESH_AUDIENCE, now)
+    return RefreshClaims(UUID(claims["sub"]), claims["generation"])

@@ -39,10 +39,48 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(
+        "outgoing_emails",
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_emails")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_next_attempt_at"),
+        "outgoing_emails",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outgoing_emails_recipient"), "outgoing_emails", ["recipient"], unique=False
+    )
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("hit_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "sign_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("refresh_generation", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_sign_ins_account_id"), ondelete="CASCADE"
@@ -200,6 +238,32 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_member_positions_org_id"), "member_positions", ["org_id"], unique=False
+    )
+    op.create_table(
+        "outgoing_pushes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("merge_key", sa.Text(), nullable=True),
+        sa.Column("merged_count", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outgoing_pushes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outgoing_pushes")),
+    )
+    op.create_index(
+        op.f("ix_outgoing_pushes_next_attempt_at"),
+        "outgoing_pushes",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outgoing_pushes_user_id"), "outgoing_pushes", ["user_id"], unique=False
     )
     op.create_table(
         "projects",
@@ -542,6 +606,9 @@ def downgrade() -> None:
     op.drop_table("reports")
     op.drop_table("project_members")
     op.drop_table("projects")
+    op.drop_index(op.f("ix_outgoing_pushes_user_id"), table_name="outgoing_pushes")
+    op.drop_index(op.f("ix_outgoing_pushes_next_attempt_at"), table_name="outgoing_pushes")
+    op.drop_table("outgoing_pushes")
     op.drop_index(op.f("ix_member_positions_org_id"), table_name="member_positions")
     op.drop_table("member_positions")
     op.drop_table("invitations")
@@ -554,5 +621,10 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_sign_ins_account_id"), table_name="sign_ins")
     op.drop_table("sign_ins")
+    op.drop_table("sign_in_codes")
+    op.drop_table("rate_limit_windows")
+    op.drop_index(op.f("ix_outgoing_emails_recipient"), table_name="outgoing_emails")
+    op.drop_index(op.f("ix_outgoing_emails_next_attempt_at"), table_name="outgoing_emails")
+    op.drop_table("outgoing_emails")
     op.drop_table("organisations")
     op.drop_table("accounts")

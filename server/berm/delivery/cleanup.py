@@ -1,0 +1,17 @@
+from datetime import datetime
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from berm.accounts.models import SignIn, SignInCode
+from berm.accounts.tokens import REFRESH_TOKEN_LIFETIME
+from berm.delivery.models import OutgoingEmail, OutgoingPush
+from berm.rate_limits.models import RateLimitWindow
+
+EXPIRING_MODELS = (OutgoingEmail, OutgoingPush, SignInCode, RateLimitWindow)
+
+
+async def delete_expired_rows(session: AsyncSession, now: datetime) -> None:
+    for model in EXPIRING_MODELS:
+        await session.execute(delete(model).where(model.expires_at <= now))
+    await session.execute(delete(SignIn).where(SignIn.refreshed_at <= now - REFRESH_TOKEN_LIFETIME))
