@@ -1,17 +1,21 @@
 import type { ComponentType, ReactNode, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
+import type { MapRegion } from "@/domain/map-region";
 import type { Coordinates, Priority } from "@/domain/types";
 
-/** The centre, and the visible span in degrees. */
-export type MapRegion = Coordinates & { latDelta: number; lngDelta: number };
 export type MapHandle = { animateToRegion: (region: MapRegion) => void };
-export type MapCluster = { markerCount: number; highestPriority: Priority };
+/** `region` shows every marker of the cluster; the map moves there when the cluster is pressed. */
+export type MapCluster = { markerCount: number; highestPriority: Priority; region: MapRegion };
+export type MapClustering = {
+  getLabel: (cluster: MapCluster) => string;
+  renderCluster: (cluster: MapCluster) => ReactNode;
+};
 
 export type MapMarkerProps = {
   coordinates: Coordinates;
   accessibilityLabel: string;
-  /** Markers with a priority are clustered when the map has `renderCluster`; others never are. */
+  /** Markers with a priority are clustered when the map has `clustering`; others never are. */
   clusterPriority?: Priority;
   zIndex?: number;
   onPress?: () => void;
@@ -27,9 +31,10 @@ export type MapViewProps = {
   /** False gives a static preview that ignores gestures. */
   isInteractive: boolean;
   showsUserLocation?: boolean;
+  /** Called once the map is laid out, and after each movement. */
   onRegionChange?: (region: MapRegion) => void;
   onPress?: (coordinates: Coordinates) => void;
-  renderCluster?: (cluster: MapCluster) => ReactNode;
+  clustering?: MapClustering;
   style?: StyleProp<ViewStyle>;
   /** `Marker` elements, as direct children. */
   children?: ReactNode;

@@ -1,0 +1,9 @@
+// The browser preview: `expo start dev --web`.
+module.exports = {
+  name: "Berm",
+  slug: "berm-preview",
+  platforms: ["web"],
+  web: { output: "single" },
+  experiments: { reactCompiler: true },
+  extra: { apiUrl: process.env.API_URL ?? "http://localhost:8000" },
+};

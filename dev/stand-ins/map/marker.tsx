@@ -1,0 +1,41 @@
+import { createContext, use } from "react";
+
+import type { Camera } from "@/dev/stand-ins/map/camera";
+import { project, unproject } from "@/dev/stand-ins/map/camera";
+import { useDrag } from "@/dev/stand-ins/map/use-drag";
+import type { MapMarkerProps } from "@/device/map";
+
+export const CameraContext = createContext<Camera>({ centre: { x: 0.5, y: 0.5 }, worldSize: 1 });
+
+export function Marker(props: MapMarkerProps) {
+  const { onPress, onDragEnd } = props;
+  const camera = use(CameraContext);
+  const position = project(camera, props.coordinates);
+  const drag = useDrag({
+    onDragEnd: ({ x, y }) =>
+      onDragEnd?.(unproject(camera, { x: position.x + x, y: position.y + y })),
+  });
+
+  return (
+    <div
+      data-testid="map-marker"
+      role={onPress ? "button" : "img"}
+      aria-label={props.accessibilityLabel}
+      onClick={onPress}
+      onPointerDown={(event) => event.stopPropagation()}
+      {...(onDragEnd && drag.handlers)}
+      style={{
+        position: "absolute",
+        display: "flex",
+        width: "max-content",
+        left: `calc(50% + ${position.x + drag.offset.x}px)`,
+        top: `calc(50% + ${position.y + drag.offset.y}px)`,
+        transform: "translate(-50%, -50%)",
+        zIndex: props.zIndex,
+        cursor: "pointer",
+      }}
+    >
+      {props.children}
+    </div>
+  );
+}

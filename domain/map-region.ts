@@ -1,0 +1,30 @@
+import type { Coordinates } from "@/domain/types";
+
+/** The centre, and the visible span in degrees. */
+export type MapRegion = Coordinates & { latDelta: number; lngDelta: number };
+
+/** Spans in degrees: about 50 m, 450 m and 13 km from north to south. */
+export const MAP_SPANS = { closest: 0.00045, street: 0.004, town: 0.12 } as const;
+
+const MARGIN_FACTOR = 1.5;
+
+export function getRegionAt({ lat, lng }: Coordinates, span: number = MAP_SPANS.street): MapRegion {
+  return { lat, lng, latDelta: span, lngDelta: span };
+}
+
+/** Returns a region that shows all `points`, of which there is at least one, with a margin. */
+export function getRegionAround(
+  points: Coordinates[],
+  minimumSpan: number = MAP_SPANS.closest,
+): MapRegion {
+  const lats = points.map((point) => point.lat);
+  const lngs = points.map((point) => point.lng);
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+  return {
+    lat: (south + north) / 2,
+    lng: (west + east) / 2,
+    latDelta: Math.min(170, Math.max(minimumSpan, (north - south) * MARGIN_FACTOR)),
+    lngDelta: Math.min(360, Math.max(minimumSpan, (east - west) * MARGIN_FACTOR)),
+  };
+}
