@@ -11,16 +11,25 @@ export type OutboxChange =
 
 export type OutboxKind = OutboxChange["kind"];
 
-/** `code` is a key of `locales/en/errors.ts`; `fields` names the fields that the server refused. */
-export type OutboxError = { code: string; fields: string[] };
+export type OutboxError = {
+  /** A key of `locales/en/errors.ts`. */
+  code: string;
+  /** The fields that the server found invalid. */
+  fields: string[];
+  /** True when the item is certainly not applied. After a timeout it may be. */
+  isRefusal: boolean;
+};
 
 export type OutboxItem = OutboxChange & {
   /** The idempotency key. A creation's is also the report's `clientId`. */
   clientId: string;
   reportClientId: string;
+  userId: string;
   /** When the user acted, on the server's clock. */
   queuedAt: IsoInstant;
   state: "pending" | "failed";
+  /** True once a request has started, so the server may have the item. */
+  wasSent: boolean;
   attemptCount: number;
   lastError: OutboxError | null;
 };
@@ -29,3 +38,7 @@ export type OutboxItemOf<Kind extends OutboxKind> = Extract<OutboxItem, { kind: 
 
 /** An outbox item with the report that it belongs to, as the sync sheet lists it. */
 export type OutboxEntry = OutboxItem & { reportTitle: string; reportNumber: number | null };
+
+export function isOfKind<Kind extends OutboxKind>(kind: Kind) {
+  return (item: OutboxItem): item is OutboxItemOf<Kind> => item.kind === kind;
+}

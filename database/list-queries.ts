@@ -1,0 +1,35 @@
+import { buildCondition, buildOrder, type FilterContext } from "@/database/filter-sql";
+import { SUMMARY_COLUMNS, type SummaryRow, toSummary } from "@/database/summary-rows";
+import type { SqliteConnection } from "@/device/sqlite";
+import type { ReportSummary } from "@/domain/report";
+import type { ReportFilter, ReportSort } from "@/domain/report-filter";
+
+export type ListQuery = { filter: ReportFilter; sort: ReportSort; offset: number; limit: number };
+
+export async function countReports(
+  connection: SqliteConnection,
+  context: FilterContext,
+  filter: ReportFilter,
+): Promise<number> {
+  const condition = buildCondition(filter, context);
+  const [row] = await connection.selectAll<{ reportCount: number }>(
+    `SELECT count(*) AS reportCount FROM summaries WHERE ${condition.sql}`,
+    condition.parameters,
+  );
+  return row?.reportCount ?? 0;
+}
+
+export async function selectSummaries(
+  connection: SqliteConnection,
+  context: FilterContext,
+  { filter, sort, offset, limit }: ListQuery,
+): Promise<ReportSummary[]> {
+  const condition = buildCondition(filter, context);
+  const order = buildOrder(filter, sort);
+  const rows = await connection.selectAll<SummaryRow>(
+    `SELECT ${SUMMARY_COLUMNS} FROM summaries WHERE ${condition.sql}
+     ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+    [...condition.parameters, ...order.parameters, limit, offset],
+  );
+  return rows.map(toSummary);
+}

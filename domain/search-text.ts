@@ -1,0 +1,6 @@
+import deburr from "lodash/deburr";
+
+/** Removes case and accents. `deburr` also maps letters such as ø and ĳ that NFD leaves whole. */
+export function normalizeSearchText(text: string): string {
+  return deburr(text.normalize("NFD")).toLowerCase();
+}
