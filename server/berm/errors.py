@@ -38,6 +38,9 @@ class ErrorCode(StrEnum):
 
     # Reports
     STATUS_CONFLICT = "status_conflict", 409
+    REPORT_LOCKED = "report_locked", 422
+    PHOTO_LIMIT_REACHED = "photo_limit_reached", 422
+    INVALID_IMAGE = "invalid_image", 422
 
     # Projects and positions
     PROJECT_CODE_TAKEN = "project_code_taken", 409

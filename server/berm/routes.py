@@ -9,8 +9,10 @@ from berm.dashboard.router import router as dashboard_router
 from berm.errors import ErrorResponse
 from berm.members.router import router as members_router
 from berm.organisations.router import router as organisations_router
+from berm.photos.router import router as photos_router
 from berm.positions.router import router as positions_router
 from berm.projects.router import router as projects_router
+from berm.reports.router import router as reports_router
 
 router = APIRouter(
     responses={
@@ -25,6 +27,8 @@ router.include_router(auth_router)
 router.include_router(me_router)
 router.include_router(organisations_router)
 router.include_router(members_router)
+router.include_router(reports_router)
+router.include_router(photos_router)
 router.include_router(projects_router)
 router.include_router(positions_router)
 router.include_router(dashboard_router)

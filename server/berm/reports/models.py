@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -79,6 +79,8 @@ class StatusChange(Base):
     id: Mapped[PrimaryKey]
     report_id: Mapped[ReportKey]
     client_id: Mapped[UUID]
+    # Orders the history: `at` comes from different phones' clocks.
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
     from_status: Mapped[ReportStatus]
     to_status: Mapped[ReportStatus]
     by_user_id: Mapped[OptionalUserKey]
@@ -95,3 +97,19 @@ class Comment(Base):
     author_id: Mapped[OptionalUserKey]
     body: Mapped[str]
     created_at: Mapped[datetime]
+
+
+class WriteReceipt(Base):
+    """Records that the write with this `client_id` was applied, so a retry changes nothing."""
+
+    __tablename__ = "write_receipts"
+    __table_args__ = (
+        Index(None, "removed_photo_id", postgresql_where=text("removed_photo_id IS NOT NULL")),
+    )
+
+    org_id: Mapped[OrganisationKey] = mapped_column(primary_key=True)
+    client_id: Mapped[UUID] = mapped_column(primary_key=True)
+    report_id: Mapped[ReportKey]
+    notices: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
+    # A repeated removal finds its report through this, because the photo row is gone.
+    removed_photo_id: Mapped[UUID | None]

@@ -525,6 +525,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "from_status",
             sa.Enum(
@@ -577,9 +578,47 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_status_changes_report_id"), "status_changes", ["report_id"], unique=False
     )
+    op.create_table(
+        "write_receipts",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("notices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("removed_photo_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organisations.id"],
+            name=op.f("fk_write_receipts_org_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_write_receipts_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("org_id", "client_id", name=op.f("pk_write_receipts")),
+    )
+    op.create_index(
+        op.f("ix_write_receipts_removed_photo_id"),
+        "write_receipts",
+        ["removed_photo_id"],
+        unique=False,
+        postgresql_where=sa.text("removed_photo_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_write_receipts_report_id"), "write_receipts", ["report_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_write_receipts_report_id"), table_name="write_receipts")
+    op.drop_index(
+        op.f("ix_write_receipts_removed_photo_id"),
+        table_name="write_receipts",
+        postgresql_where=sa.text("removed_photo_id IS NOT NULL"),
+    )
+    op.drop_table("write_receipts")
     op.drop_index(op.f("ix_status_changes_report_id"), table_name="status_changes")
     op.drop_table("status_changes")
     op.drop_index(op.f("ix_photos_report_id"), table_name="photos")
