@@ -1,1 +1,23 @@
-export const errors = {};
+export const errors = {
+  unknown: "Something went wrong. Try again.",
+  network_unreachable: "This needs a connection. Try again when you have signal.",
+  request_timeout: "The server did not answer. Try again.",
+  unexpected_response:
+    "The server could not be reached. On Wi-Fi, you may have to sign in to the network first.",
+  bad_request: "The server could not read this. Try again.",
+  unauthenticated: "You were signed out. Sign in again to continue.",
+  forbidden: "Your role does not allow this.",
+  not_found: "This no longer exists.",
+  method_not_allowed: "The server does not support this. Update the app.",
+  payload_too_large: "This is too large to send.",
+  validation_failed: "The server did not accept some of the details.",
+  rate_limited: "Too many attempts. Wait a few minutes and try again.",
+  service_unavailable: "The server is busy. Try again in a moment.",
+  membership_required: "You are not a member of an organisation.",
+  code_incorrect: "That code is not right. Check the e-mail and try again.",
+  code_expired: "That code has expired. Ask for a new one.",
+  already_member: "This e-mail address is already a member of an organisation.",
+  status_conflict: "Someone else changed the status first.",
+  project_code_taken: "Another project already has this code.",
+  location_sharing_disabled: "Location sharing is switched off.",
+};

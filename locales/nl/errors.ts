@@ -1,3 +1,25 @@
 import type { errors as source } from "@/locales/en/errors";
 
-export const errors: typeof source = {};
+export const errors: typeof source = {
+  unknown: "Er ging iets mis. Probeer het opnieuw.",
+  network_unreachable: "Hiervoor is verbinding nodig. Probeer het opnieuw zodra je bereik hebt.",
+  request_timeout: "De server gaf geen antwoord. Probeer het opnieuw.",
+  unexpected_response:
+    "De server is niet bereikbaar. Op wifi moet je misschien eerst inloggen op het netwerk.",
+  bad_request: "De server kon dit niet lezen. Probeer het opnieuw.",
+  unauthenticated: "Je bent uitgelogd. Log opnieuw in om verder te gaan.",
+  forbidden: "Met jouw rol kan dit niet.",
+  not_found: "Dit bestaat niet meer.",
+  method_not_allowed: "De server ondersteunt dit niet. Werk de app bij.",
+  payload_too_large: "Dit is te groot om te versturen.",
+  validation_failed: "De server heeft niet alle gegevens geaccepteerd.",
+  rate_limited: "Te veel pogingen. Wacht een paar minuten en probeer het opnieuw.",
+  service_unavailable: "De server is bezet. Probeer het zo opnieuw.",
+  membership_required: "Je bent geen lid van een organisatie.",
+  code_incorrect: "Die code klopt niet. Controleer de e-mail en probeer het opnieuw.",
+  code_expired: "Die code is verlopen. Vraag een nieuwe aan.",
+  already_member: "Dit e-mailadres is al lid van een organisatie.",
+  status_conflict: "Iemand anders heeft de status al gewijzigd.",
+  project_code_taken: "Een ander project heeft deze code al.",
+  location_sharing_disabled: "Locatie delen staat uit.",
+};

@@ -1,0 +1,4 @@
+/** The header buttons of each role's first tab. */
+export function HomeActions() {
+  return <></>;
+}

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from "react-native";
+
+import { PRIORITY_ICONS } from "@/components/reports/report-appearance";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { Priority } from "@/domain/types";
+import { useTheme } from "@/hooks/use-theme";
+import { useTranslation } from "@/hooks/use-translation";
+
+export function PriorityLabel({ priority }: { priority: Priority }) {
+  const t = useTranslation();
+  const color = useTheme().colors.priorityText[priority];
+  return (
+    <View style={styles.label}>
+      <Icon name={PRIORITY_ICONS[priority]} size={14} color={color} />
+      <Text variant="metaStrong" color={color}>
+        {t(`common.priority.${priority}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ label: { flexDirection: "row", alignItems: "center", gap: 2 } });

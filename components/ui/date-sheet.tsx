@@ -1,0 +1,78 @@
+import { useState } from "react";
+
+import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { Sheet } from "@/components/ui/sheet";
+import { addDaysToDate, getWeekStart } from "@/domain/dates";
+import type { IsoDate } from "@/domain/types";
+import { useDevice } from "@/hooks/use-device";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useTheme } from "@/hooks/use-theme";
+import { useToday } from "@/hooks/use-today";
+import { useLanguage, useTranslation } from "@/hooks/use-translation";
+
+export type DateChoice = {
+  value: IsoDate | null;
+  onChange: (date: IsoDate | null) => void;
+  minimumDate?: IsoDate;
+  maximumDate?: IsoDate;
+  /** Offers today, tomorrow and next Monday before the calendar. */
+  hasShortcuts?: boolean;
+};
+
+type DateSheetProps = DateChoice & { title: string; onClose: () => void };
+
+export function DateSheet({ title, value, onChange, onClose, ...props }: DateSheetProps) {
+  const t = useTranslation();
+  const { DatePicker } = useDevice();
+  const { formatDate } = useFormatters();
+  const { colorScheme } = useTheme();
+  const language = useLanguage();
+  const today = useToday();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(!props.hasShortcuts);
+
+  const shortcuts = [
+    { label: t("common.today"), date: today },
+    { label: t("common.tomorrow"), date: addDaysToDate(today, 1) },
+    { label: t("common.nextWeek"), date: addDaysToDate(getWeekStart(today), 7) },
+  ];
+
+  function selectDate(date: IsoDate | null): void {
+    onChange(date);
+    onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {isCalendarOpen ? (
+        <DatePicker
+          value={value ?? today}
+          minimumDate={props.minimumDate}
+          maximumDate={props.maximumDate}
+          locale={language}
+          colorScheme={colorScheme}
+          onSelect={selectDate}
+          onDismiss={() => setIsCalendarOpen(false)}
+        />
+      ) : (
+        <ListGroup>
+          {props.hasShortcuts &&
+            shortcuts.map(({ label, date }) => (
+              <ListRow
+                key={label}
+                title={label}
+                value={formatDate(date, "EEE d MMM")}
+                trailing={null}
+                onPress={() => selectDate(date)}
+              />
+            ))}
+          <ListRow title={t("common.pickDate")} onPress={() => setIsCalendarOpen(true)} />
+        </ListGroup>
+      )}
+      {value && (
+        <ListGroup>
+          <ListRow title={t("common.removeDate")} isDestructive onPress={() => selectDate(null)} />
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
