@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { StackScreenProps } from "@react-navigation/stack";
+
+import type { ReportFilter } from "@/domain/report-filter";
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  Reports: undefined;
+  Map: undefined;
+  Projects: undefined;
+  More: undefined;
+};
+
+export type MemberRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Reports
+  ReportList: { title: string; filter: ReportFilter };
+  ReportDetail: { clientId: string } | { reportId: string };
+  ReportEditor: { clientId?: string; projectId?: string } | undefined;
+
+  // Planning
+  WeekPlan: undefined;
+
+  // Team
+  Team: undefined;
+  Inbox: undefined;
+
+  // Exports and imports
+  Exports: undefined;
+  Import: undefined;
+
+  // Settings
+  OrganisationSettings: undefined;
+  AccountSettings: undefined;
+};
+
+export type MemberScreenProps<Name extends keyof MemberRoutes> = StackScreenProps<
+  MemberRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // Declaration merging types `useNavigation()`, and only an interface merges.
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends MemberRoutes {}
+  }
+}

@@ -1,0 +1,60 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MoreScreen } from "@/app/more/more-screen";
+import type { TabRoutes } from "@/app/navigation/routes";
+import { Icon } from "@/components/ui/icon";
+import { TEXT_STYLES } from "@/constants/typography";
+import { useTheme } from "@/hooks/use-theme";
+import { useTranslation } from "@/hooks/use-translation";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const TAB_BAR_HEIGHT = 60;
+const TAB_APPEARANCE = {
+  Dashboard: { icon: "grid", label: "common.tab.dashboard" },
+  Reports: { icon: "document-text", label: "common.tab.reports" },
+  Map: { icon: "map", label: "common.tab.map" },
+  Projects: { icon: "briefcase", label: "common.tab.projects" },
+  More: { icon: "ellipsis-horizontal-circle", label: "common.tab.more" },
+} as const;
+
+/** Each role lands on the first tab that it may see. */
+export function TabNavigator() {
+  const t = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
+    const { icon, label } = TAB_APPEARANCE[name];
+    return {
+      headerShown: false,
+      title: t(label),
+      tabBarAccessibilityLabel: t(label),
+      tabBarIcon: ({ focused, color }) => (
+        <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+      ),
+      tabBarInactiveTintColor: colors.textSecondary,
+      tabBarLabelPosition: "below-icon",
+      tabBarLabelStyle: { ...TEXT_STYLES.caption, letterSpacing: -0.3, marginHorizontal: -6 },
+      tabBarAllowFontScaling: false,
+      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+    };
+  }
+
+  return (
+    <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
+      {/* Dashboard, with usePermission("view_dashboard") */}
+
+      {/* Reports */}
+
+      {/* Map */}
+
+      {/* Projects, with usePermission("view_projects_tab") */}
+
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}
