@@ -43,7 +43,9 @@ export function createSessionStore(device: DeviceServices): SessionStore {
           if (isCurrent(api)) await storeTokens(device, rotatedTokens);
         },
         onSignInRefused: () =>
-          void transitionMutex.runExclusive(() => isCurrent(api) && endSignIn(true)),
+          void transitionMutex.runExclusive(async () => {
+            if (isCurrent(api)) await endSignIn(true);
+          }),
       });
       return { api, abortController };
     }
