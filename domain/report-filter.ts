@@ -28,3 +28,9 @@ export type ReportSort =
   | { by: "nearest"; origin: Coordinates };
 
 export type ReportSortKey = ReportSort["by"];
+
+/** Counts the criteria that restrict the result, apart from the search text. */
+export function countActiveCriteria({ search: _search, ...criteria }: ReportFilter): number {
+  return Object.values(criteria).filter((value) => (Array.isArray(value) ? value.length : value))
+    .length;
+}

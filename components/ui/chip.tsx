@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { ScrollView, type StyleProp, type ViewStyle } from "react-native";
+import { ScrollView, type StyleProp, View, type ViewStyle } from "react-native";
 
+import { Field } from "@/components/ui/field";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -55,6 +56,16 @@ export function ChipRow({ children }: { children: ReactNode }) {
   );
 }
 
+/** A form field of wrapping chips. */
+export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Field label={label}>
+      <View style={styles.group}>{children}</View>
+    </Field>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   chip: {
     minHeight: TOUCH_TARGET,
@@ -71,6 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: SPACING.inline, paddingHorizontal: SPACING.screen },
 }));

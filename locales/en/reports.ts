@@ -1,1 +1,52 @@
-export const reports = {};
+export const reports = {
+  searchPlaceholder: "Search title or number",
+  newReport: "New report",
+  createReport: "Create report",
+  count: {
+    one: "1 report",
+    other: "%{formattedCount} reports",
+  },
+  emptyTitle: "No reports yet",
+  emptyDescription: "See damage or a job to do? Report it, with or without signal.",
+  noMatchTitle: "No reports match",
+  noMatchDescription: "Try other words or fewer filters.",
+  due: {
+    overdue: {
+      one: "1 day overdue",
+      other: "%{count} days overdue",
+    },
+    today: "Due today",
+    on: "Due %{date}",
+  },
+  filter: {
+    title: "Filters",
+    activeCount: "Filters, %{count} active",
+    assignedToMe: "Assigned to me",
+    overdue: "Overdue",
+    completedThisWeek: "Completed this week",
+    any: "All",
+    period: "Timing",
+  },
+  sort: {
+    title: "Sort by",
+    newest: "Newest",
+    priority: "Priority",
+    due_date: "Due date",
+    nearest: "Nearest",
+    locating: "Finding your location…",
+    locationDenied: "Allow location to sort by distance. Open settings",
+    locationFailed: "Your location could not be found. Try again",
+  },
+  agenda: {
+    nextJob: "Your next job",
+    currentJob: "Job in progress",
+    openJob: "Open job",
+    overdue: "Overdue",
+    today: "Today",
+    later: "Later",
+    undated: "No date yet",
+    showFinished: "Show finished work",
+    emptyTitle: "No open jobs",
+    emptyDescription: "Work that is assigned to you appears here.",
+  },
+};
