@@ -13,6 +13,7 @@ from berm.photos.router import router as photos_router
 from berm.positions.router import router as positions_router
 from berm.projects.router import router as projects_router
 from berm.reports.router import router as reports_router
+from berm.notifications.router import router as notifications_router
 
 router = APIRouter(
     responses={
@@ -32,3 +33,4 @@ router.include_router(photos_router)
 router.include_router(projects_router)
 router.include_router(positions_router)
 router.include_router(dashboard_router)
+router.include_router(notifications_router)
