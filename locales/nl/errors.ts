@@ -19,6 +19,12 @@ export const errors: typeof source = {
   code_incorrect: "Die code klopt niet. Controleer de e-mail en probeer het opnieuw.",
   code_expired: "Die code is verlopen. Vraag een nieuwe aan.",
   already_member: "Dit e-mailadres is al lid van een organisatie.",
+  last_admin:
+    "De organisatie heeft minstens één actieve beheerder nodig. Maak eerst iemand anders beheerder.",
+  member_disabled: "Deze collega is gedeactiveerd. Activeer het account via het profiel.",
+  invitation_not_found: "Deze uitnodiging is ingetrokken of vervangen.",
+  invitation_expired: "Deze uitnodiging is verlopen. Vraag je beheerder om hem opnieuw te sturen.",
+  invitation_used: "Deze uitnodiging is al gebruikt.",
   status_conflict: "Iemand anders heeft de status al gewijzigd.",
   project_code_taken: "Een ander project heeft deze code al.",
   location_sharing_disabled: "Locatie delen staat uit.",

@@ -35,6 +35,11 @@ class ErrorCode(StrEnum):
     ALREADY_MEMBER = "already_member", 409
 
     # Team
+    LAST_ADMIN = "last_admin", 409
+    MEMBER_DISABLED = "member_disabled", 409
+    INVITATION_NOT_FOUND = "invitation_not_found", 404
+    INVITATION_EXPIRED = "invitation_expired", 410
+    INVITATION_USED = "invitation_used", 410
 
     # Reports
     STATUS_CONFLICT = "status_conflict", 409

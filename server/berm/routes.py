@@ -7,13 +7,16 @@ from berm.accounts.auth_router import router as auth_router
 from berm.accounts.me_router import router as me_router
 from berm.dashboard.router import router as dashboard_router
 from berm.errors import ErrorResponse
+from berm.invitations.page import router as invitations_page_router
+from berm.invitations.router import router as invitations_router
 from berm.members.router import router as members_router
+from berm.notifications.router import router as notifications_router
 from berm.organisations.router import router as organisations_router
+from berm.organisations.settings_router import router as organisations_settings_router
 from berm.photos.router import router as photos_router
 from berm.positions.router import router as positions_router
 from berm.projects.router import router as projects_router
 from berm.reports.router import router as reports_router
-from berm.notifications.router import router as notifications_router
 
 router = APIRouter(
     responses={
@@ -34,3 +37,6 @@ router.include_router(projects_router)
 router.include_router(positions_router)
 router.include_router(dashboard_router)
 router.include_router(notifications_router)
+router.include_router(invitations_router)
+router.include_router(invitations_page_router)
+router.include_router(organisations_settings_router)

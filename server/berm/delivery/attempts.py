@@ -72,7 +72,12 @@ async def deliver_push(
                 )
             )
 
-    await attempt_delivery(session, OutgoingPush, push_id, now, send_push)
+    # Read without a lock, which would make a concurrent merge skip the row.
+    held_until = await session.scalar(
+        select(OutgoingPush.held_until).where(OutgoingPush.id == push_id)
+    )
+    if held_until is None or held_until <= now:
+        await attempt_delivery(session, OutgoingPush, push_id, now, send_push)
 
 
 async def claim_due_messages(

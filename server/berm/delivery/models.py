@@ -35,7 +35,9 @@ class OutgoingPush(OutgoingMessage):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     title: Mapped[str]
     body: Mapped[str]
-    report_id: Mapped[UUID]
+    # NULL when the push is about several reports; it then opens the inbox.
+    report_id: Mapped[UUID | None]
+    held_until: Mapped[datetime | None]
     # Undelivered pushes with the same user and key can be merged; see `lock_mergeable_push`.
     merge_key: Mapped[str | None]
     merged_count: Mapped[int] = mapped_column(default=1)

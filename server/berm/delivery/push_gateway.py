@@ -18,7 +18,8 @@ class PushMessage(ResponseModel):
     tokens: list[str]
     title: str
     body: str
-    report_id: UUID
+    # None when the push is about several reports; it then opens the inbox.
+    report_id: UUID | None
 
 
 class PushGateway(Protocol):

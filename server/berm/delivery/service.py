@@ -75,3 +75,12 @@ async def lock_mergeable_push(
         .limit(1)
         .with_for_update(skip_locked=True)
     )
+
+
+def postpone_push(
+    session: AsyncSession, push: OutgoingPush, now: datetime, delay: timedelta
+) -> None:
+    """Tasks that were enqueued earlier skip `push` until `delay` has passed."""
+    push.held_until = now + delay
+    push.next_attempt_at = now + delay + FIRST_ATTEMPT_TIMEOUT
+    enqueue_after_commit(session, TaskName.DELIVER_PUSH, push.id, delay)

@@ -15,6 +15,7 @@ from berm.access.permissions import MANAGEMENT_ROLES
 from berm.live.publishing import Resource, publish_change
 from berm.members.models import MemberStatus, User
 from berm.notifications.models import InboxItem, NotificationType
+from berm.notifications.pushes import queue_assignment_push, queue_comment_push
 from berm.reports.enums import Priority
 from berm.reports.models import Report
 
@@ -42,15 +43,22 @@ async def notify_report_assigned(
     """Call when `report.assignee_id` has changed."""
     recipients = await find_recipients_by_id(session, actor, report.assignee_id)
     await add_inbox_items(session, NotificationType.ASSIGNMENT, recipients, actor, report, now)
+    for recipient in recipients:
+        if recipient.notify_on_assignment:
+            await queue_assignment_push(session, recipient, actor, report, now)
 
 
 async def notify_comment_added(
     session: AsyncSession, actor: User, report: Report, body: str, now: datetime
 ) -> None:
     recipients = await find_recipients_by_id(session, actor, report.assignee_id, report.created_by)
+    excerpt = create_excerpt(body)
     await add_inbox_items(
-        session, NotificationType.COMMENT, recipients, actor, report, now, create_excerpt(body)
+        session, NotificationType.COMMENT, recipients, actor, report, now, excerpt
     )
+    for recipient in recipients:
+        if recipient.id == report.assignee_id and recipient.notify_on_comment:
+            queue_comment_push(session, recipient, actor, report, excerpt, now)
 
 
 async def notify_work_returned(

@@ -1,4 +1,5 @@
 from datetime import datetime
+from pathlib import PurePosixPath
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger
@@ -22,3 +23,8 @@ class Organisation(Base):
     last_report_version: Mapped[int] = mapped_column(BigInteger, default=0)
     feed_epoch: Mapped[UUID] = mapped_column(default=uuid4)
     created_at: Mapped[datetime]
+
+    @property
+    def logo_url(self) -> str | None:
+        """Relative to the API's address. It changes with the logo, so clients may cache it."""
+        return self.logo_path and f"/organisation/logo?version={PurePosixPath(self.logo_path).stem}"

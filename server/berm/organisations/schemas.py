@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from berm.limits import NAME_MAX_LENGTH
 from berm.organisations.geography import load_country_codes, load_time_zone_names
-from berm.schemas import NoNul, RequestModel, ResponseModel, constrain_text
+from berm.schemas import Latitude, Longitude, NoNul, RequestModel, ResponseModel, constrain_text
 
 
 def validate_country(country: str) -> str:
@@ -33,11 +33,32 @@ class CreateOrganisationRequest(RequestModel):
     display_name: Name
 
 
+class UpdateOrganisationRequest(RequestModel):
+    """Omitted and null fields are unchanged."""
+
+    name: Name | None = None
+    time_zone: TimeZone | None = None
+    map_center_lat: Latitude | None = None
+    map_center_lng: Longitude | None = None
+    location_sharing: bool | None = None
+
+
+class TimeZoneResponse(ResponseModel):
+    time_zone: str
+    country: str
+    utc_offset_minutes: int
+
+
+class TimeZoneListResponse(ResponseModel):
+    items: list[TimeZoneResponse]
+
+
 class OrganisationResponse(ResponseModel):
     id: UUID
     name: str
     country: str
     time_zone: str
+    logo_url: str | None
     map_center_lat: float
     map_center_lng: float
     location_sharing: bool
