@@ -60,7 +60,7 @@ function startProcesses(): void {
       { name: "server", command: `.venv/bin/python -m dev ${serverArguments}`, cwd: "server" },
       {
         name: "metro",
-        command: `expo start dev --dev-client --host ${metroHost} --port ${options["metro-port"]}`,
+        command: `expo start dev/phone --dev-client --host ${metroHost} --port ${options["metro-port"]}`,
         env,
       },
       {
