@@ -12,6 +12,7 @@ export type MapClustering = {
   renderCluster: (cluster: MapCluster) => ReactNode;
 };
 
+/** Android draws `children` to a bitmap, so change the `key` when their appearance changes. */
 export type MapMarkerProps = {
   coordinates: Coordinates;
   accessibilityLabel: string;
@@ -31,7 +32,7 @@ export type MapViewProps = {
   /** False gives a static preview that ignores gestures. */
   isInteractive: boolean;
   showsUserLocation?: boolean;
-  /** Called once the map is laid out, and after each movement. */
+  /** Called with the visible region when the map comes to rest. */
   onRegionChange?: (region: MapRegion) => void;
   onPress?: (coordinates: Coordinates) => void;
   clustering?: MapClustering;

@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "@/app/app";
+import { createNativeDevice } from "@/device/native/native-device";
+
+const device = createNativeDevice();
+
+registerRootComponent(() => createElement(App, { device }));
