@@ -1,3 +1,4 @@
+import type { Bounds } from "@/domain/geo";
 import type { Coordinates } from "@/domain/types";
 
 /** The centre, and the visible span in degrees. */
@@ -27,4 +28,27 @@ export function getRegionAround(
     latDelta: Math.min(170, Math.max(minimumSpan, (north - south) * MARGIN_FACTOR)),
     lngDelta: Math.min(360, Math.max(minimumSpan, (east - west) * MARGIN_FACTOR)),
   };
+}
+
+export function getRegionOfBounds({ south, west, north, east }: Bounds): MapRegion {
+  const corners = [
+    { lat: south, lng: west },
+    { lat: north, lng: east },
+  ];
+  return getRegionAround(corners, MAP_SPANS.street);
+}
+
+/** A `factor` above 1 zooms out. */
+export function scaleRegion(region: MapRegion, factor: number): MapRegion {
+  return { ...region, latDelta: region.latDelta * factor, lngDelta: region.lngDelta * factor };
+}
+
+export function getOrganisationRegion(organisation: {
+  mapCenterLat: number;
+  mapCenterLng: number;
+}): MapRegion {
+  return getRegionAt(
+    { lat: organisation.mapCenterLat, lng: organisation.mapCenterLng },
+    MAP_SPANS.town,
+  );
 }

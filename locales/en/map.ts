@@ -1,1 +1,54 @@
-export const map = {};
+export const map = {
+  pin: "Pin",
+  myLocation: "My location",
+  reportCount: { one: "1 report", other: "%{count} reports" },
+  reportLabel: "%{number} %{title}, priority %{priority}",
+  clusterLabel: "%{reports}, highest priority %{priority}",
+  showAll: "%{reports}, show all",
+  openReport: "Open report",
+  sameSpot: "%{position} of %{total} at this spot",
+  nextAtSpot: "Next",
+  empty: "No reports yet. They appear here as soon as someone makes one.",
+  noMatch: "No reports match these filters.",
+  offline: "Offline · showing what is on this phone",
+  filters: {
+    title: "Filters",
+    active: "Filters · %{count}",
+    show: { one: "Show 1 report", other: "Show %{count} reports" },
+    allProjects: "All projects",
+  },
+  team: {
+    count: "%{count} in the field",
+    title: "In the field",
+    empty: "Nobody has shared a position in the last 8 hours.",
+    markerLabel: "%{name}, last seen %{age}",
+    lastSeen: "Last seen %{age}, at %{time}",
+    now: "now",
+    minutes: "%{minutes} min",
+    hours: "%{hours} h",
+  },
+  sharing: {
+    active: "Position shared",
+    on: "You share your position while Berm is open.",
+    off: "You do not share your position. Turn it on in your account.",
+    blocked: "Your position is not shared, because Berm may not use your location.",
+  },
+  location: {
+    denied: {
+      title: "Berm may not use your location",
+      description:
+        "Allow location in your phone's settings to see where you are. The map works without it.",
+    },
+    unavailable: {
+      title: "Your location was not found",
+      description: "Check that location is turned on, move into the open and try again.",
+    },
+  },
+  picker: {
+    title: "Pick the location",
+    placeHint: "Tap the map to place the pin.",
+    moveHint: "Tap the map, or hold and drag the pin.",
+    noPin: "No pin yet",
+    confirm: "Use this location",
+  },
+};

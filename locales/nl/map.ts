@@ -1,3 +1,56 @@
 import type { map as source } from "@/locales/en/map";
 
-export const map: typeof source = {};
+export const map: typeof source = {
+  pin: "Speld",
+  myLocation: "Mijn locatie",
+  reportCount: { one: "1 melding", other: "%{count} meldingen" },
+  reportLabel: "%{number} %{title}, prioriteit %{priority}",
+  clusterLabel: "%{reports}, hoogste prioriteit %{priority}",
+  showAll: "%{reports}, alles tonen",
+  openReport: "Open melding",
+  sameSpot: "%{position} van %{total} op deze plek",
+  nextAtSpot: "Volgende",
+  empty: "Nog geen meldingen. Ze staan hier zodra iemand er een maakt.",
+  noMatch: "Geen meldingen met deze filters.",
+  offline: "Offline · je ziet wat op deze telefoon staat",
+  filters: {
+    title: "Filters",
+    active: "Filters · %{count}",
+    show: { one: "Toon 1 melding", other: "Toon %{count} meldingen" },
+    allProjects: "Alle projecten",
+  },
+  team: {
+    count: "%{count} buiten",
+    title: "In het veld",
+    empty: "Niemand heeft de afgelopen 8 uur een positie gedeeld.",
+    markerLabel: "%{name}, laatst gezien: %{age}",
+    lastSeen: "Laatst gezien: %{age}, om %{time}",
+    now: "nu",
+    minutes: "%{minutes} min",
+    hours: "%{hours} uur",
+  },
+  sharing: {
+    active: "Positie gedeeld",
+    on: "Je deelt je positie zolang Berm open is.",
+    off: "Je deelt je positie niet. Zet het aan in je account.",
+    blocked: "Je positie wordt niet gedeeld, want Berm mag je locatie niet gebruiken.",
+  },
+  location: {
+    denied: {
+      title: "Berm mag je locatie niet gebruiken",
+      description:
+        "Sta locatie toe in de instellingen van je telefoon om te zien waar je bent. De kaart werkt ook zonder.",
+    },
+    unavailable: {
+      title: "Je locatie is niet gevonden",
+      description: "Controleer of locatie aanstaat, ga naar een open plek en probeer het opnieuw.",
+    },
+  },
+  picker: {
+    title: "Kies de locatie",
+    placeHint: "Tik op de kaart om de speld te plaatsen.",
+    moveHint: "Tik op de kaart, of houd de speld vast en sleep.",
+    noPin: "Nog geen speld",
+    confirm: "Gebruik deze locatie",
+  },
+};
