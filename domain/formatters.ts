@@ -7,6 +7,10 @@ import type { IsoDate, IsoInstant } from "@/domain/types";
 import { type Language, TRANSLATORS } from "@/locales/translate";
 
 const DATE_LOCALES = { en: enGB, nl };
+const NUMBER_FORMATS = {
+  en: new Intl.NumberFormat("en", { maximumFractionDigits: 1 }),
+  nl: new Intl.NumberFormat("nl", { maximumFractionDigits: 1 }),
+};
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
@@ -28,7 +32,7 @@ export function createFormatters(language: Language, timeZone: string, now: Date
   const t = TRANSLATORS[language];
   const locale = DATE_LOCALES[language];
   const zoned = { locale, in: tz(timeZone) };
-  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const numberFormat = NUMBER_FORMATS[language];
 
   const getDayPattern = (date: Date) => (isSameYear(date, now) ? "d MMM" : "d MMM yyyy");
   const formatDay = (instant: IsoInstant) =>
