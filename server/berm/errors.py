@@ -52,6 +52,11 @@ class ErrorCode(StrEnum):
     LOCATION_SHARING_DISABLED = "location_sharing_disabled", 403
 
     # Exports and imports
+    EXPORT_TOO_LARGE = "export_too_large", 422
+    IMPORT_TOO_LARGE = "import_too_large", 413
+    IMPORT_UNREADABLE = "import_unreadable", 422
+    IMPORT_MALFORMED_ROW = "import_malformed_row", 422
+    IMPORT_EMPTY = "import_empty", 422
 
 
 class ErrorResponse(ResponseModel):
@@ -70,6 +75,10 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.details = details or {}
+
+    def __reduce__(self) -> tuple[object, ...]:
+        """Lets the error cross from a worker process."""
+        return ApiError, (self.code, self.message, self.details)
 
 
 class InvalidFieldError(ApiError):

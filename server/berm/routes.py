@@ -9,6 +9,8 @@ from berm.dashboard.router import router as dashboard_router
 from berm.errors import ErrorResponse
 from berm.invitations.page import router as invitations_page_router
 from berm.invitations.router import router as invitations_router
+from berm.exports.router import router as exports_router
+from berm.imports.router import router as imports_router
 from berm.members.router import router as members_router
 from berm.notifications.router import router as notifications_router
 from berm.organisations.router import router as organisations_router
@@ -33,6 +35,8 @@ router.include_router(organisations_router)
 router.include_router(members_router)
 router.include_router(reports_router)
 router.include_router(photos_router)
+router.include_router(exports_router)
+router.include_router(imports_router)
 router.include_router(projects_router)
 router.include_router(positions_router)
 router.include_router(dashboard_router)
