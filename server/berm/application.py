@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from berm.access_log import install_access_log_redaction
 from berm.context import AppContext, Clock, get_system_time
 from berm.database import create_engine
 from berm.delivery.job_queue import JobQueue
@@ -31,6 +32,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
         engine, expire_on_commit=False, info={"job_queue": job_queue}
     )
     app.state.context = AppContext(settings, engine, create_session, clock, job_queue)
+    install_access_log_redaction()
     register_error_handlers(app)
     app.include_router(router)
     return app

@@ -32,6 +32,10 @@ class ErrorCode(StrEnum):
     MEMBERSHIP_REQUIRED = "membership_required", 403
     CODE_INCORRECT = "code_incorrect", 401
     CODE_EXPIRED = "code_expired", 401
+    PASSKEY_INVALID = "passkey_invalid", 400
+    PASSKEY_UNKNOWN = "passkey_unknown", 401
+    PASSKEY_LIMIT_REACHED = "passkey_limit_reached", 409
+    ORGANISATION_DELETION_UNCONFIRMED = "organisation_deletion_unconfirmed", 409
     ALREADY_MEMBER = "already_member", 409
 
     # Team

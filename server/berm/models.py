@@ -7,6 +7,7 @@ import berm.invitations.models
 import berm.members.models
 import berm.notifications.models
 import berm.organisations.models
+import berm.passkeys.models
 import berm.positions.models
 import berm.projects.models
 import berm.rate_limits.models

@@ -15,6 +15,8 @@ from berm.members.router import router as members_router
 from berm.notifications.router import router as notifications_router
 from berm.organisations.router import router as organisations_router
 from berm.organisations.settings_router import router as organisations_settings_router
+from berm.passkeys.association_router import router as association_router
+from berm.passkeys.router import router as passkeys_router
 from berm.photos.router import router as photos_router
 from berm.positions.router import router as positions_router
 from berm.projects.router import router as projects_router
@@ -31,6 +33,8 @@ router = APIRouter(
 router.include_router(health.router)
 router.include_router(auth_router)
 router.include_router(me_router)
+router.include_router(passkeys_router)
+router.include_router(association_router)
 router.include_router(organisations_router)
 router.include_router(members_router)
 router.include_router(reports_router)

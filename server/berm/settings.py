@@ -1,12 +1,15 @@
 """Configuration, read from the environment."""
 
 from pathlib import Path
+from typing import Annotated
 
 from pydantic import AnyHttpUrl, AnyUrl, Field, PostgresDsn, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, make_url
 
 MIN_DISTINCT_SECRET_CHARACTERS = 12
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -31,6 +34,12 @@ class Settings(DatabaseSettings):
     push_relay_url: AnyHttpUrl | None = None
     # Per hour. A whole crew may sign in from one depot's network.
     sign_in_requests_per_ip: int = Field(default=300, gt=0)
+    # The app's iOS bundle identifier and Android package name.
+    app_id: str = "com.berm.app"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: list[Sha256Fingerprint] = []
+    # Origins of web clients that may use passkeys.
+    passkey_web_origins: list[str] = []
 
     @property
     def broker_url(self) -> str:

@@ -1,10 +1,14 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, BackgroundTasks, Query
 
 from berm.access.dependencies import CurrentCaller
+from berm.accounts.deletion import delete_account
 from berm.accounts.profile import build_me_response, update_profile
 from berm.accounts.schemas import MeResponse, PushTokenRequest, UpdateMeRequest
 from berm.accounts.sign_ins import assign_push_token
-from berm.context import Now, Session
+from berm.context import Context, Now, Session
+from berm.media.storage import delete_organisation_files
 
 router = APIRouter(prefix="/me", tags=["me"])
 
@@ -20,6 +24,22 @@ async def update_me(
 ) -> MeResponse:
     await update_profile(session, caller, body)
     return await build_me_response(session, caller, now)
+
+
+@router.delete("", status_code=204)
+async def delete_me(
+    caller: CurrentCaller,
+    session: Session,
+    context: Context,
+    background_tasks: BackgroundTasks,
+    may_delete_organisation: Annotated[bool, Query(alias="deleteOrganisation")] = False,
+) -> None:
+    """A sole active member deletes the organisation too, and must set `deleteOrganisation`."""
+    deleted_org_id = await delete_account(session, caller.account_id, may_delete_organisation)
+    if deleted_org_id:
+        background_tasks.add_task(
+            delete_organisation_files, context.settings.media_directory, deleted_org_id
+        )
 
 
 @router.put("/push-token", status_code=204)

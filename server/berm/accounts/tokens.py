@@ -23,9 +23,13 @@ class RefreshClaims:
     generation: int
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_access_token(settings: Settings, sign_in_id: UUID, now: datetime) -> str:
     claims = {"sub": str(sign_in_id), "aud": ACCESS_AUDIENCE, "exp": now + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def encode_refresh_token(settings: Settings, refresh: RefreshClaims, issued_at: datetime) -> str:
@@ -35,14 +39,14 @@ def encode_refresh_token(settings: Settings, refresh: RefreshClaims, issued_at: 
         "exp": issued_at + REFRESH_TOKEN_LIFETIME,
         "generation": refresh.generation,
     }
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def decode_claims(settings: Settings, token: str, audience: str, now: datetime) -> dict[str, Any]:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             [ALGORITHM],
             audience=audience,
             # PyJWT reads the system clock; expiry is checked against `now` below.

@@ -6,9 +6,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.accounts.models import SignIn, SignInCode
 from berm.accounts.tokens import REFRESH_TOKEN_LIFETIME
 from berm.delivery.models import OutgoingEmail, OutgoingPush
+from berm.passkeys.models import PasskeyChallenge
 from berm.rate_limits.models import RateLimitWindow
 
-EXPIRING_MODELS = (OutgoingEmail, OutgoingPush, SignInCode, RateLimitWindow)
+EXPIRING_MODELS = (OutgoingEmail, OutgoingPush, SignInCode, PasskeyChallenge, RateLimitWindow)
 
 
 async def delete_expired_rows(session: AsyncSession, now: datetime) -> None:
