@@ -1,4 +1,5 @@
-export type PushTarget = { reportId: string };
+/** `reportId` is null for a push about several reports. */
+export type PushTarget = { reportId: string | null };
 
 export type PushGateway = {
   /** Asks for permission when undetermined; null when it is denied or push is unavailable. */

@@ -28,11 +28,11 @@ async function requestToken(): Promise<string | null> {
 
 function subscribeToOpenedPushes(handler: (target: PushTarget) => void): () => void {
   function handleResponse(response: Notifications.NotificationResponse | null): void {
-    const reportId = response?.notification.request.content.data?.reportId;
-    if (typeof reportId !== "string") return;
+    if (!response) return;
+    const reportId = response.notification.request.content.data?.reportId;
     // The next subscriber, after a change of user, must not open the same report.
     Notifications.clearLastNotificationResponse();
-    handler({ reportId });
+    handler({ reportId: typeof reportId === "string" ? reportId : null });
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

@@ -1,7 +1,7 @@
 import axios from "axios";
 
 export type Mail = { to: string; subject: string; text: string };
-export type Push = { tokens: string[]; title: string; body: string; reportId: string };
+export type Push = { tokens: string[]; title: string; body: string; reportId: string | null };
 
 /** Returns the mail that the worker has delivered to `to`, oldest first. */
 export async function listMail(apiUrl: string, to: string): Promise<Mail[]> {

@@ -19,8 +19,8 @@ ROLE_LABELS = {
         Role.MANAGER: "Uitvoerder",
         Role.INSPECTOR: "Inspecteur",
         Role.PLANNER: "Werkvoorbereider",
-        Role.FIELD: "Buitendienst",
-        Role.VIEWER: "Kijker",
+        Role.FIELD: "Vakman",
+        Role.VIEWER: "Meelezer",
     },
 }
 

@@ -35,7 +35,7 @@ async def test_joining_appears_in_the_activity_feed(api, client, admin, token):
     await api.accept(token)
 
     dashboard = (await client.get("/dashboard", headers=admin.headers)).json()
-    assert [event["type"] for event in dashboard["activity"]] == ["member_joined"]
+    assert [event["type"] for event in dashboard["events"]] == ["member_joined"]
 
 
 async def test_token_works_once_under_parallel_use(api, token):
