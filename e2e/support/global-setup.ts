@@ -2,11 +2,12 @@ import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 
 import { isBackendRunning, startBackend } from "@/e2e/support/backend";
-import { API_URL, BUNDLE_DIRECTORY, PORTS } from "@/e2e/support/environment";
+import { API_URL, PORTS, PREVIEW_DIRECTORY } from "@/e2e/support/environment";
 
 async function exportPreview(): Promise<void> {
-  const options = ["--platform=web", "--no-minify", `--output-dir=${BUNDLE_DIRECTORY}`];
-  await promisify(execFile)("npx", ["expo", "export", "dev", ...options]);
+  await promisify(execFile)("npx", ["expo", "export", "--platform", "web", "--no-minify"], {
+    cwd: PREVIEW_DIRECTORY,
+  });
 }
 
 /** Returns the teardown. A backend from `npm run e2e:backend` is reused and left running. */
