@@ -4,13 +4,16 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from berm.access_log import install_access_log_redaction
+from berm.body_limits import PayloadTooLargeMiddleware
 from berm.context import AppContext, Clock, get_system_time
 from berm.database import create_engine
 from berm.delivery.job_queue import JobQueue
 from berm.error_handlers import register_error_handlers
+from berm.live.hub import LiveHub
 from berm.routes import router
 from berm.settings import Settings
 
@@ -18,7 +21,9 @@ from berm.settings import Settings
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    yield
+    live_hub: LiveHub = app.state.live_hub
+    async with live_hub.run_in_background():
+        yield
     context.job_queue.close()
     await context.engine.dispose()
 
@@ -33,6 +38,10 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     )
     app.state.context = AppContext(settings, engine, create_session, clock, job_queue)
     install_access_log_redaction()
+    app.state.live_hub = LiveHub(app.state.context)
+    app.add_middleware(PayloadTooLargeMiddleware)
+    # Starlette leaves JPEG uncompressed. Higher levels cost much more time for a few percent.
+    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=3)
     register_error_handlers(app)
     app.include_router(router)
     return app

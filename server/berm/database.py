@@ -45,6 +45,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         settings.sqlalchemy_url,
         pool_size=10,
         max_overflow=5,
+        # Replaces the connections that a PostgreSQL restart has closed.
+        pool_pre_ping=True,
         # Parameters hold positions and message bodies, which must not reach the log.
         hide_parameters=True,
         connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"},

@@ -46,6 +46,12 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI answers 400 when it cannot spool an upload to disk, and clients do not retry 400.
+        if isinstance(error.__cause__, OSError):
+            logger.error("Cannot spool an upload: %s", error.__cause__)
+            return build_error_response(
+                ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The file cannot be stored; retry")
+            )
         code = FRAMEWORK_ERROR_CODES.get(error.status_code, ErrorCode.BAD_REQUEST)
         response = build_error_response(ApiError(code, error.detail))
         response.headers.update(error.headers or {})

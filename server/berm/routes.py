@@ -5,12 +5,14 @@ from fastapi import APIRouter
 from berm import health
 from berm.accounts.auth_router import router as auth_router
 from berm.accounts.me_router import router as me_router
+from berm.body_limits import JSON_BODY_MAX_BYTES
 from berm.dashboard.router import router as dashboard_router
 from berm.errors import ErrorResponse
-from berm.invitations.page import router as invitations_page_router
-from berm.invitations.router import router as invitations_router
 from berm.exports.router import router as exports_router
 from berm.imports.router import router as imports_router
+from berm.invitations.page import router as invitations_page_router
+from berm.invitations.router import router as invitations_router
+from berm.live.router import router as live_router
 from berm.members.router import router as members_router
 from berm.notifications.router import router as notifications_router
 from berm.organisations.router import router as organisations_router
@@ -28,6 +30,7 @@ router = APIRouter(
         503: {"model": ErrorResponse, "description": "Temporarily unavailable; retry"},
     },
     generate_unique_id_function=lambda route: route.name,
+    max_body_size=JSON_BODY_MAX_BYTES,
 )
 
 router.include_router(health.router)
@@ -41,6 +44,7 @@ router.include_router(reports_router)
 router.include_router(photos_router)
 router.include_router(exports_router)
 router.include_router(imports_router)
+router.include_router(live_router)
 router.include_router(projects_router)
 router.include_router(positions_router)
 router.include_router(dashboard_router)

@@ -6,6 +6,7 @@ from fastapi.responses import FileResponse
 
 from berm.access.dependencies import CurrentUser
 from berm.access.scoping import get_scoped
+from berm.body_limits import IMAGE_BODY_MAX_BYTES
 from berm.context import Context, Now, Session
 from berm.media.storage import build_jpeg_response
 from berm.photos import removal, upload
@@ -21,7 +22,7 @@ router = APIRouter(tags=["photos"])
 PathId = Annotated[UUID, Path(alias="id")]
 
 
-@router.post("/reports/{id}/photos")
+@router.post("/reports/{id}/photos", max_body_size=IMAGE_BODY_MAX_BYTES)
 async def upload_photo(
     report_id: PathId,
     body: Annotated[UploadPhotoRequest, Form(media_type="multipart/form-data")],
