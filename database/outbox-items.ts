@@ -1,8 +1,11 @@
+import differenceBy from "lodash/differenceBy";
+import intersectionBy from "lodash/intersectionBy";
+
 import { IN_JSON_ARRAY, replaceRows } from "@/database/sql";
 import type { SqliteConnection } from "@/device/sqlite";
 import type { OutboxEntry, OutboxItem } from "@/domain/outbox";
 
-// After a write here, call `refreshSummaries` for the affected reports in the same transaction.
+const getClientId = (item: OutboxItem) => item.clientId;
 
 export async function selectReportItems(
   connection: SqliteConnection,
@@ -28,35 +31,38 @@ export async function selectOutboxEntries(connection: SqliteConnection): Promise
   }));
 }
 
-export function insertItems(connection: SqliteConnection, items: OutboxItem[]): Promise<void> {
-  return replaceRows(
-    connection,
-    "outbox",
-    items.map((item) => ({
-      client_id: item.clientId,
-      report_client_id: item.reportClientId,
-      item: JSON.stringify(item),
-    })),
-  );
-}
-
-/** Overwrites the stored items, which keep their position in the queue. */
-export async function updateItems(
+/**
+ * Turns the stored `previousItems` into `nextItems`, and returns those that it deleted. New items go
+ * to the end of the queue. Call `refreshSummaries` for their reports in the same transaction.
+ */
+export async function replaceItems(
   connection: SqliteConnection,
-  items: OutboxItem[],
-): Promise<void> {
-  for (const item of items) {
+  previousItems: OutboxItem[],
+  nextItems: OutboxItem[],
+): Promise<OutboxItem[]> {
+  const deletedItems = differenceBy(previousItems, nextItems, getClientId);
+  if (deletedItems.length > 0) {
+    await connection.run(`DELETE FROM outbox WHERE client_id ${IN_JSON_ARRAY}`, [
+      JSON.stringify(deletedItems.map(getClientId)),
+    ]);
+  }
+
+  const unchangedItems = new Set(previousItems);
+  for (const item of intersectionBy(nextItems, previousItems, getClientId)) {
+    if (unchangedItems.has(item)) continue;
     await connection.run("UPDATE outbox SET item = ? WHERE client_id = ?", [
       JSON.stringify(item),
       item.clientId,
     ]);
   }
-}
 
-export function deleteItems(connection: SqliteConnection, items: OutboxItem[]): Promise<void> {
-  return connection.run(`DELETE FROM outbox WHERE client_id ${IN_JSON_ARRAY}`, [
-    JSON.stringify(items.map((item) => item.clientId)),
-  ]);
+  const newRows = differenceBy(nextItems, previousItems, getClientId).map((item) => ({
+    client_id: item.clientId,
+    report_client_id: item.reportClientId,
+    item: JSON.stringify(item),
+  }));
+  await replaceRows(connection, "outbox", newRows);
+  return deletedItems;
 }
 
 /** Returns those of `paths` that no outbox item and no draft mentions. */

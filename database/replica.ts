@@ -2,7 +2,7 @@ import groupBy from "lodash/groupBy";
 import keyBy from "lodash/keyBy";
 
 import { syncStateTable } from "@/database/key-values";
-import { deleteItems, selectReportItems } from "@/database/outbox-items";
+import { replaceItems, selectReportItems } from "@/database/outbox-items";
 import { IN_JSON_ARRAY, replaceRows } from "@/database/sql";
 import { toSummaryRow } from "@/database/summary-rows";
 import type { SqliteConnection } from "@/device/sqlite";
@@ -90,7 +90,7 @@ async function deleteAppliedFailures(connection: SqliteConnection, documents: Re
     const document = documentsByReport[item.reportClientId];
     return item.state === "failed" && document && isItemInDocument(item, document);
   });
-  await deleteItems(connection, appliedItems);
+  await replaceItems(connection, appliedItems, []);
 }
 
 /** Stores the documents that are newer than the replica's, and returns their count. */

@@ -2,11 +2,13 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import type { ApiClient } from "@/api/client";
 import type { DeviceServices } from "@/device/device-services";
+import { type MemberSync, openMemberSync } from "@/store/member-sync";
 import { openQueryCache } from "@/store/query-cache";
 import { createReportListStore, type ReportListStore } from "@/store/report-list.store";
+import { startSyncTriggers } from "@/store/sync-triggers";
 
 /** The local data and running services of one member of one organisation. */
-export type MemberSession = {
+export type MemberSession = MemberSync & {
   userId: string;
   api: ApiClient;
   queryClient: QueryClient;
@@ -20,12 +22,23 @@ export async function openMemberSession(
   api: ApiClient,
   userId: string,
 ): Promise<MemberSession> {
-  const queryCache = await openQueryCache(device.preferences, userId);
+  const [queryCache, memberSync] = await Promise.all([
+    openQueryCache(device.preferences, userId),
+    openMemberSync(device, api, userId),
+  ]);
+  const { queryClient } = queryCache;
+  const { engine } = memberSync;
+  const stopSyncTriggers = startSyncTriggers(device.connectivity, { api, engine, queryClient });
+
   return {
+    ...memberSync,
     userId,
     api,
-    queryClient: queryCache.queryClient,
+    queryClient,
     reportListStore: createReportListStore(),
-    close: queryCache.erase,
+    async close() {
+      stopSyncTriggers();
+      await Promise.all([memberSync.close(), queryCache.erase()]);
+    },
   };
 }

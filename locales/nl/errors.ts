@@ -25,6 +25,12 @@ export const errors: typeof source = {
   invitation_not_found: "Deze uitnodiging is ingetrokken of vervangen.",
   invitation_expired: "Deze uitnodiging is verlopen. Vraag je beheerder om hem opnieuw te sturen.",
   invitation_used: "Deze uitnodiging is al gebruikt.",
+  report_locked:
+    "Deze melding is gesloten of afgewezen, dus de gegevens kunnen niet meer worden gewijzigd.",
+  photo_limit_reached: "Deze melding heeft al 10 foto's.",
+  invalid_image: "Dit bestand is geen foto die Berm kan lezen.",
+  photo_file_missing: "De foto staat niet meer op deze telefoon.",
+  earlier_transition_failed: "Een eerdere statuswijziging is niet doorgevoerd.",
   status_conflict: "Iemand anders heeft de status al gewijzigd.",
   project_code_taken: "Een ander project heeft deze code al.",
   location_sharing_disabled: "Locatie delen staat uit.",
