@@ -25,6 +25,7 @@ export const errors = {
   report_locked: "This report is closed or rejected, so its details can no longer be changed.",
   photo_limit_reached: "This report already has 10 photos.",
   invalid_image: "This file is not a photo that Berm can read.",
+  photo_not_stored: "The photo could not be added. Free up some space on your phone and try again.",
   photo_file_missing: "The photo is no longer on this phone.",
   earlier_transition_failed: "An earlier status change did not go through.",
   status_conflict: "Someone else changed the status first.",

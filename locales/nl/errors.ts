@@ -29,6 +29,8 @@ export const errors: typeof source = {
     "Deze melding is gesloten of afgewezen, dus de gegevens kunnen niet meer worden gewijzigd.",
   photo_limit_reached: "Deze melding heeft al 10 foto's.",
   invalid_image: "Dit bestand is geen foto die Berm kan lezen.",
+  photo_not_stored:
+    "De foto is niet toegevoegd. Maak ruimte vrij op je telefoon en probeer het opnieuw.",
   photo_file_missing: "De foto staat niet meer op deze telefoon.",
   earlier_transition_failed: "Een eerdere statuswijziging is niet doorgevoerd.",
   status_conflict: "Iemand anders heeft de status al gewijzigd.",
