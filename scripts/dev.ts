@@ -52,7 +52,7 @@ function startProcesses(): void {
     BROWSER: "none",
   };
   const metroHost = options.host === "localhost" ? "localhost" : "lan";
-  const serverArguments = (["host", "api-port", "smtp-port"] as const)
+  const serverArguments = (["host", "api-port", "smtp-port", "preview-port"] as const)
     .map((name) => `--${name} ${options[name]}`)
     .join(" ");
   const { result } = concurrently(

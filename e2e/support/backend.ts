@@ -12,7 +12,7 @@ import {
 } from "@/scripts/server-python";
 
 export type Backend = { apiUrl: string; stop: () => Promise<void> };
-type BackendPorts = { api: number; smtp: number };
+type BackendPorts = { api: number; smtp: number; preview?: number };
 
 export const BACKEND_START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 200;

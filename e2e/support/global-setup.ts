@@ -14,5 +14,5 @@ async function exportPreview(): Promise<void> {
 export default async function setUpTests(): Promise<(() => Promise<void>) | undefined> {
   if (!process.env.E2E_REUSE_BUNDLE) await exportPreview();
   if (await isBackendRunning(API_URL)) return undefined;
-  return (await startBackend({ api: PORTS.api, smtp: PORTS.smtp })).stop;
+  return (await startBackend(PORTS)).stop;
 }

@@ -2,7 +2,7 @@
 import { startBackend } from "@/e2e/support/backend";
 import { PORTS } from "@/e2e/support/environment";
 
-void startBackend({ api: PORTS.api, smtp: PORTS.smtp }).then(({ apiUrl, stop }) => {
+void startBackend(PORTS).then(({ apiUrl, stop }) => {
   console.log(`The test backend runs at ${apiUrl} (process ${process.pid}).`);
   process.once("SIGINT", stop).once("SIGTERM", stop);
 });

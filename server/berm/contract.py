@@ -10,6 +10,7 @@ from berm import limits
 from berm.access.permissions import ROLES_BY_PERMISSION, Role
 from berm.access.transitions import TRANSITION_RULES
 from berm.live.publishing import LiveMessage
+from berm.organisations.geography import load_country_codes
 from berm.reports.enums import (
     LOCKED_STATUSES,
     OPEN_STATUSES,
@@ -36,6 +37,7 @@ def build_openapi() -> dict[str, object]:
 
 def build_rules() -> dict[str, object]:
     return {
+        "countries": sorted(load_country_codes()),
         "roles": list(Role),
         "categories": list(Category),
         "priorities": list(Priority),

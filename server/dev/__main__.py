@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import json
 import os
 import secrets
 import signal
@@ -36,6 +37,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--host", default="localhost", help="the address that clients use")
     parser.add_argument("--api-port", type=int, default=8000)
     parser.add_argument("--smtp-port", type=int, default=1025)
+    parser.add_argument("--preview-port", type=int, default=8082, help="may use passkeys")
     parser.add_argument(
         "--temporary", action="store_true", help="use an empty database that is dropped on exit"
     )
@@ -85,6 +87,7 @@ def build_environment(
         "MAIL_FROM": "Berm <berm@example.com>",
         "MEDIA_DIRECTORY": str(data_directory / "media"),
         "PUSH_RELAY_URL": f"{api_url}/dev/pushes",
+        "PASSKEY_WEB_ORIGINS": json.dumps([f"http://localhost:{arguments.preview_port}"]),
         # All tests sign in from one address.
         "SIGN_IN_REQUESTS_PER_IP": "100000",
     }

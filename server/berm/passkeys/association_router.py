@@ -16,7 +16,7 @@ async def get_apple_association(context: Context) -> JsonValue:
         app_ids.append(f"{settings.apple_team_id}.{settings.app_id}")
     return {
         "webcredentials": {"apps": app_ids},
-        "applinks": {"details": [{"appIDs": app_ids, "components": [{"/": "/invite/*"}]}]},
+        "applinks": {"details": [{"appIDs": app_ids, "components": [{"/": "/invitations/*"}]}]},
     }
 
 

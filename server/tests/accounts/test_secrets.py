@@ -38,7 +38,7 @@ async def test_sign_in_logs_no_code_or_token(client, context, caplog):
 @pytest.mark.parametrize(
     ("url", "expected_url"),
     [
-        (f"/invite/{secrets.token_urlsafe(32)}", "/invite/[redacted]"),
+        (f"/invitations/{secrets.token_urlsafe(32)}", "/invitations/[redacted]"),
         ("/reports?lat=52.1&lng=5.1", "/reports?[redacted]"),
         ("/photos/0b9c1c5e-6f0a-4d0e-9d53-0d4f2f0f6a11",) * 2,
     ],
