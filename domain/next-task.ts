@@ -18,7 +18,11 @@ export function getNextTask(role: Role, { backlog, counters }: DashboardFigures)
     ? [
         { kind: "triage", reportCount: backlog.newCount, filter: { statuses: ["new"] } },
         overdue,
-        { kind: "verify", reportCount: backlog.completedCount, filter: { statuses: ["completed"] } },
+        {
+          kind: "verify",
+          reportCount: backlog.completedCount,
+          filter: { statuses: ["completed"] },
+        },
         { kind: "plan", reportCount: backlog.inspectedCount, filter: { statuses: ["inspected"] } },
       ]
     : [overdue];

@@ -21,6 +21,10 @@ export type MemberRoutes = {
 
   // Planning
   WeekPlan: undefined;
+  ProjectDetail: { projectId: string };
+  ProjectEditor: { projectId: string } | undefined;
+  ProjectMap: { projectId: string };
+  ProjectsMap: undefined;
 
   // Team
   Team: undefined;

@@ -4,10 +4,12 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { DashboardScreen } from "@/app/dashboard/dashboard-screen";
 import { MoreScreen } from "@/app/more/more-screen";
 import type { TabRoutes } from "@/app/navigation/routes";
 import { Icon } from "@/components/ui/icon";
 import { TEXT_STYLES } from "@/constants/typography";
+import { usePermission } from "@/hooks/use-current-member";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -26,6 +28,7 @@ export function TabNavigator() {
   const t = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const canViewDashboard = usePermission("view_dashboard");
 
   function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
     const { icon, label } = TAB_APPEARANCE[name];
@@ -46,7 +49,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
-      {/* Dashboard, with usePermission("view_dashboard") */}
+      {canViewDashboard && <Tab.Screen name="Dashboard" component={DashboardScreen} />}
 
       {/* Reports */}
 

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from berm.activity.schemas import ActivityEventResponse
-from berm.reports.enums import Category
+from berm.reports.enums import Category, ReportStatus
 from berm.schemas import ResponseModel
 
 
@@ -51,6 +51,8 @@ class DashboardEvent(ActivityEventResponse):
 
     report: EventReport | None = None
     project_name: str | None = None
+    # Tells work that was returned from work that was started; both end in `in_progress`.
+    from_status: ReportStatus | None = None
 
 
 class DashboardResponse(ResponseModel):

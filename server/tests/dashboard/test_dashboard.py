@@ -1,4 +1,5 @@
 from datetime import date, datetime, timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -123,6 +124,16 @@ async def test_an_event_describes_its_report(client, clock, factory, admin):
         "number": 1,
         "title": report.title,
     }
+
+
+async def test_a_status_event_carries_both_statuses(client, factory, admin):
+    report = await factory.create_report(admin, status="completed")
+    body = {"clientId": str(uuid4()), "from": "completed", "to": "in_progress", "note": "Uneven"}
+    await client.post(f"/reports/{report.id}/status", json=body, headers=admin.headers)
+
+    [event] = (await get_dashboard(client, admin))["events"]
+
+    assert (event["fromStatus"], event["toStatus"]) == ("completed", "in_progress")
 
 
 async def test_an_event_names_its_project(client, admin):
