@@ -17,6 +17,7 @@ from berm.delivery.cleanup import delete_expired_rows
 from berm.delivery.job_queue import TaskName, create_celery
 from berm.delivery.models import OutgoingEmail, OutgoingPush
 from berm.delivery.push_gateway import PushGateway
+from berm.photos.orphans import delete_orphan_files
 from berm.settings import Settings
 
 Result = TypeVar("Result")
@@ -24,6 +25,7 @@ Result = TypeVar("Result")
 PERIODIC_TASK_INTERVAL_SECONDS = {
     TaskName.ENQUEUE_DUE_MESSAGES: 10,
     TaskName.DELETE_EXPIRED_ROWS: 60,
+    TaskName.DELETE_ORPHAN_FILES: 24 * 60 * 60,
 }
 
 
@@ -70,6 +72,11 @@ def create_worker(
     @worker.task(name=TaskName.DELETE_EXPIRED_ROWS.value, shared=False)
     def run_delete_expired_rows() -> None:
         run_transaction(delete_expired_rows)
+
+    @worker.task(name=TaskName.DELETE_ORPHAN_FILES.value, shared=False)
+    def run_delete_orphan_files() -> None:
+        media_directory = settings.media_directory
+        run_transaction(lambda session, now: delete_orphan_files(session, media_directory, now))
 
     worker.conf.beat_schedule = {
         task.value: {"task": task.value, "schedule": seconds, "options": {"expires": seconds}}

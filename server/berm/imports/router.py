@@ -6,6 +6,7 @@ from pydantic import Json
 
 from berm.access.dependencies import require_permission
 from berm.access.permissions import Permission
+from berm.body_limits import MULTIPART_OVERHEAD_BYTES
 from berm.context import Now, Session
 from berm.errors import ApiError, ErrorCode
 from berm.imports.analysis import analyse_file
@@ -15,7 +16,9 @@ from berm.imports.service import build_preview, commit_import
 from berm.limits import IMPORT_MAX_BYTES
 from berm.members.models import User
 
-router = APIRouter(prefix="/imports", tags=["imports"])
+router = APIRouter(
+    prefix="/imports", tags=["imports"], max_body_size=IMPORT_MAX_BYTES + MULTIPART_OVERHEAD_BYTES
+)
 
 
 async def read_upload(file: UploadFile) -> bytes:

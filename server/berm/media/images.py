@@ -49,8 +49,11 @@ def encode_jpeg(image: Image.Image, long_edge: int) -> JpegImage:
     # Pillow resizes palette images without interpolation.
     if image.mode not in ("RGB", "RGBA", "L"):
         image = image.convert("RGBA")
-    # With reducing_gap=1, a JPEG is decoded at 1/2, 1/4 or 1/8 scale where that suffices.
-    image.thumbnail((long_edge, long_edge), reducing_gap=1)
+    if (scale := long_edge / max(image.size)) < 1:
+        size = (max(round(image.width * scale), 1), max(round(image.height * scale), 1))
+        # A JPEG is then decoded at 1/2, 1/4 or 1/8 scale, where that still covers `size`.
+        image.draft(None, size)
+        image = image.resize(size, reducing_gap=2)
     ImageOps.exif_transpose(image, in_place=True)
     # A new image carries none of the source's metadata, and shows white behind transparency.
     flattened = Image.new("RGB", image.size, "white")

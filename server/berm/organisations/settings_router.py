@@ -8,6 +8,7 @@ from fastapi.responses import FileResponse
 
 from berm.access.dependencies import CurrentUser, require_permission
 from berm.access.permissions import Permission
+from berm.body_limits import IMAGE_BODY_MAX_BYTES
 from berm.context import Context, Now, Session
 from berm.errors import ApiError, ErrorCode
 from berm.media.storage import build_jpeg_response
@@ -36,7 +37,7 @@ async def update_organisation(
     return OrganisationResponse.model_validate(organisation)
 
 
-@router.put("/organisation/logo")
+@router.put("/organisation/logo", max_body_size=IMAGE_BODY_MAX_BYTES)
 async def upload_logo(
     file: UploadFile, session: Session, context: Context, admin: OrganisationAdmin
 ) -> OrganisationResponse:

@@ -17,7 +17,7 @@ from berm.reports.models import Comment, Photo, Report, StatusChange
 def aggregate_children(
     model: type[Photo | Comment | StatusChange], *order: InstrumentedAttribute[Any]
 ) -> Label[Any]:
-    rows = func.json_agg(aggregate_order_by(model.__table__.table_valued(), *order))
+    rows = func.json_agg(aggregate_order_by(literal_column(model.__tablename__), *order))
     return (
         select(func.coalesce(rows, literal_column("'[]'")))
         .where(model.report_id == Report.id)
