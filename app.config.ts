@@ -52,7 +52,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: String(BUILD_NUMBER),
     googleServicesFile: GOOGLE_SERVICE_INFO_PLIST,
-    associatedDomains: associatedHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
+    associatedDomains: associatedHosts.flatMap((host) => [
+      `applinks:${host}`,
+      `webcredentials:${host}`,
+    ]),
     config: { usesNonExemptEncryption: false },
     infoPlist: PERMISSION_TEXTS.en,
   },
@@ -85,11 +88,21 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       "expo-location",
-      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
     ],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: EMERALD, defaultChannel: "reports" }],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: EMERALD, defaultChannel: "reports" },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-splash-screen", { image: "./assets/adaptive-icon.png", imageWidth: 240, backgroundColor: EMERALD }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/adaptive-icon.png", imageWidth: 240, backgroundColor: EMERALD },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     ...(hasFirebase ? firebasePlugins : []),
   ],

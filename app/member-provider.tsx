@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { type CurrentMember, CurrentMemberContext } from "@/hooks/use-current-member";
 import { MemberSessionContext } from "@/hooks/use-member-session";
 import { useMembers } from "@/hooks/use-members";
+import { usePositionSender } from "@/hooks/use-positions";
 import { useProjects } from "@/hooks/use-projects";
 import { useSession } from "@/hooks/use-session";
 import type { MemberSession } from "@/store/member-session";
@@ -19,6 +20,11 @@ function ReferenceDataLoader() {
   return null;
 }
 
+function PositionSender() {
+  usePositionSender();
+  return null;
+}
+
 export function MemberProvider({
   memberSession,
   user,
@@ -30,6 +36,7 @@ export function MemberProvider({
       <QueryClientProvider client={memberSession.queryClient}>
         <CurrentMemberContext value={{ user, organisation }}>
           <ReferenceDataLoader />
+          <PositionSender />
           {children}
         </CurrentMemberContext>
       </QueryClientProvider>

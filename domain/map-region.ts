@@ -22,10 +22,13 @@ export function getRegionAround(
   const lngs = points.map((point) => point.lng);
   const [south, north] = [Math.min(...lats), Math.max(...lats)];
   const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+  const lat = (south + north) / 2;
+  // A region must not extend past a pole.
+  const maxLatDelta = 2 * (90 - Math.abs(lat));
   return {
-    lat: (south + north) / 2,
+    lat,
     lng: (west + east) / 2,
-    latDelta: Math.min(170, Math.max(minimumSpan, (north - south) * MARGIN_FACTOR)),
+    latDelta: Math.min(maxLatDelta, Math.max(minimumSpan, (north - south) * MARGIN_FACTOR)),
     lngDelta: Math.min(360, Math.max(minimumSpan, (east - west) * MARGIN_FACTOR)),
   };
 }

@@ -1,3 +1,6 @@
+import sortBy from "lodash/sortBy";
+
+import { getDistanceM } from "@/domain/geo";
 import type { ReportSummary } from "@/domain/report";
 import type { Coordinates, Priority } from "@/domain/types";
 
@@ -17,3 +20,14 @@ export type ReportCell = Coordinates & {
 export type ViewportReports = { markers: ReportMarker[]; cells: ReportCell[]; totalCount: number };
 
 export type NearbyReport = ReportSummary & { distanceM: number };
+
+/** Markers this close overlap at every zoom level. */
+const SAME_SPOT_RADIUS_M = 5;
+
+/** Returns the markers that overlap at `spot`, in a stable order. */
+export function listMarkersAtSpot(markers: ReportMarker[], spot: Coordinates): ReportMarker[] {
+  const nearbyMarkers = markers.filter(
+    (marker) => getDistanceM(marker, spot) <= SAME_SPOT_RADIUS_M,
+  );
+  return sortBy(nearbyMarkers, ["number", "clientId"]);
+}

@@ -1,14 +1,15 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import type { LocationFix, LocationService } from "@/device/location";
+import type { LocationFix, LocationPermission, LocationService } from "@/device/location";
 import { useDevice } from "@/hooks/use-device";
 
 const LOCATION_QUERY_KEY = ["location"];
+const PERMISSION_QUERY_KEY = ["location-permission"];
 
 export type LocationFailure = "denied" | "unavailable";
 
 export type LocationRequest = {
-  requestFix: (onFix: (fix: LocationFix) => void) => void;
+  requestFix: (onFix?: (fix: LocationFix) => void) => void;
   isLocating: boolean;
   failure: LocationFailure | null;
   clearFailure: () => void;
@@ -16,6 +17,13 @@ export type LocationRequest = {
 
 async function getFixIfPermitted(location: LocationService): Promise<LocationFix | null> {
   return (await location.getPermission()) === "granted" ? location.getCurrentFix() : null;
+}
+
+/** Read again on each return to the foreground, since the user may have changed it in the settings. */
+export function useLocationPermission(): LocationPermission | undefined {
+  const { location } = useDevice();
+  return useQuery({ queryKey: PERMISSION_QUERY_KEY, queryFn: location.getPermission, staleTime: 0 })
+    .data;
 }
 
 /** The phone's position if the user has already allowed it, for distances. Never prompts. */
@@ -36,6 +44,7 @@ export function useLocationRequest(): LocationRequest {
     mutationFn: async () =>
       (await location.requestPermission()) === "granted" ? location.getCurrentFix() : null,
     onSuccess: (fix) => queryClient.setQueryData(LOCATION_QUERY_KEY, fix),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: PERMISSION_QUERY_KEY }),
   });
 
   function getFailure(): LocationFailure | null {
@@ -44,7 +53,7 @@ export function useLocationRequest(): LocationRequest {
   }
 
   return {
-    requestFix: (onFix) => request.mutate(undefined, { onSuccess: (fix) => fix && onFix(fix) }),
+    requestFix: (onFix) => request.mutate(undefined, { onSuccess: (fix) => fix && onFix?.(fix) }),
     isLocating: request.isPending,
     failure: getFailure(),
     clearFailure: request.reset,

@@ -3,7 +3,13 @@ import { chromium } from "@playwright/test";
 
 import playwrightConfig from "../playwright.config";
 
-type Icon = { fileName: string; sizePx: number; scale: number; background?: string; marking?: string };
+type Icon = {
+  fileName: string;
+  sizePx: number;
+  scale: number;
+  background?: string;
+  marking?: string;
+};
 
 const EMERALD = "#047857";
 const AMBER = "#F59E0B";

@@ -5,6 +5,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { DashboardScreen } from "@/app/dashboard/dashboard-screen";
+import { MapScreen } from "@/app/map/map-screen";
 import { MoreScreen } from "@/app/more/more-screen";
 import type { TabRoutes } from "@/app/navigation/routes";
 import { Icon } from "@/components/ui/icon";
@@ -53,7 +54,7 @@ export function TabNavigator() {
 
       {/* Reports */}
 
-      {/* Map */}
+      <Tab.Screen name="Map" component={MapScreen} />
 
       {/* Projects, with usePermission("view_projects_tab") */}
 

@@ -5,6 +5,9 @@ import { createPollingPushGateway } from "@/dev/phone/polling-push-gateway";
 import { createNativeDevice } from "@/device/native/native-device";
 
 const nativeDevice = createNativeDevice();
-const device = { ...nativeDevice, createPushGateway: createPollingPushGateway(nativeDevice.apiUrl) };
+const device = {
+  ...nativeDevice,
+  createPushGateway: createPollingPushGateway(nativeDevice.apiUrl),
+};
 
 registerRootComponent(() => <App device={device} />);

@@ -22,7 +22,10 @@ export function createPollingPushGateway(apiUrl: string): PushGatewayFactory {
     const newPushes = data.slice(shownCount);
     shownCount = data.length;
     for (const { title, body, reportId } of newPushes) {
-      await scheduleNotificationAsync({ content: { title, body, data: { reportId } }, trigger: null });
+      await scheduleNotificationAsync({
+        content: { title, body, data: { reportId } },
+        trigger: null,
+      });
     }
   }
 

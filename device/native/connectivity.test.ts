@@ -2,13 +2,19 @@ import NetInfo, { type NetInfoState } from "@react-native-community/netinfo";
 
 import { createConnectivity } from "@/device/native/connectivity";
 
-jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock("@react-native-community/netinfo", () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 test("probes the app's own server instead of a third party", () => {
   createConnectivity("https://berm.example");
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ reachabilityUrl: "https://berm.example/health", reachabilityMethod: "GET" }),
+    expect.objectContaining({
+      reachabilityUrl: "https://berm.example/health",
+      reachabilityMethod: "GET",
+    }),
   );
 });
 

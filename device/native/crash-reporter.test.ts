@@ -2,7 +2,10 @@ import { getCrashlytics, recordError } from "@react-native-firebase/crashlytics"
 
 import { createCrashReporter } from "@/device/native/crash-reporter";
 
-jest.mock("@react-native-firebase/crashlytics", () => ({ getCrashlytics: jest.fn(), recordError: jest.fn() }));
+jest.mock("@react-native-firebase/crashlytics", () => ({
+  getCrashlytics: jest.fn(),
+  recordError: jest.fn(),
+}));
 
 beforeEach(() => jest.clearAllMocks());
 

@@ -7,7 +7,15 @@ import { DatePicker } from "@/device/native/date-picker";
 jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
 
 function createPicker(onSelect: DatePickerProps["onSelect"] = jest.fn()) {
-  return <DatePicker value="2027-01-31" locale="nl" colorScheme="light" onSelect={onSelect} onDismiss={jest.fn()} />;
+  return (
+    <DatePicker
+      value="2027-01-31"
+      locale="nl"
+      colorScheme="light"
+      onSelect={onSelect}
+      onDismiss={jest.fn()}
+    />
+  );
 }
 
 function getNativeProps() {
@@ -24,7 +32,10 @@ test("reports the local calendar date of a selection", () => {
   const onSelect = jest.fn();
   render(createPicker(onSelect));
 
-  getNativeProps()?.onValueChange?.({ nativeEvent: { timestamp: 0, utcOffset: 0 } }, new Date(2027, 1, 1, 0, 30));
+  getNativeProps()?.onValueChange?.(
+    { nativeEvent: { timestamp: 0, utcOffset: 0 } },
+    new Date(2027, 1, 1, 0, 30),
+  );
 
   expect(onSelect).toHaveBeenCalledWith("2027-02-01");
 });

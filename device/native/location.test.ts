@@ -11,7 +11,10 @@ jest.mock("expo-location", () => ({
 }));
 
 const library = jest.mocked(Location);
-const POSITION = { coords: { latitude: 52.1, longitude: 5.2, accuracy: 6 }, timestamp: 1000 } as Location.LocationObject;
+const POSITION = {
+  coords: { latitude: 52.1, longitude: 5.2, accuracy: 6 },
+  timestamp: 1000,
+} as Location.LocationObject;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -23,7 +26,9 @@ test.each([
   [{ granted: false, canAskAgain: true }, "undetermined"],
   [{ granted: false, canAskAgain: false }, "denied"],
 ])("reads the permission %j as %s", async (response, expected) => {
-  library.getForegroundPermissionsAsync.mockResolvedValue(response as Location.LocationPermissionResponse);
+  library.getForegroundPermissionsAsync.mockResolvedValue(
+    response as Location.LocationPermissionResponse,
+  );
 
   expect(await location.getPermission()).toBe(expected);
 });
@@ -31,7 +36,12 @@ test.each([
 test("returns a fix with its accuracy and time", async () => {
   library.getCurrentPositionAsync.mockResolvedValue(POSITION);
 
-  expect(await location.getCurrentFix()).toEqual({ lat: 52.1, lng: 5.2, accuracyM: 6, timestamp: 1000 });
+  expect(await location.getCurrentFix()).toEqual({
+    lat: 52.1,
+    lng: 5.2,
+    accuracyM: 6,
+    timestamp: 1000,
+  });
 });
 
 test("rejects when no fix arrives in time", async () => {

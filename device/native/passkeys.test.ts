@@ -2,7 +2,11 @@ import { get } from "react-native-passkeys";
 
 import { passkeys } from "@/device/native/passkeys";
 
-jest.mock("react-native-passkeys", () => ({ get: jest.fn(), create: jest.fn(), isSupported: jest.fn() }));
+jest.mock("react-native-passkeys", () => ({
+  get: jest.fn(),
+  create: jest.fn(),
+  isSupported: jest.fn(),
+}));
 
 test.each([
   ["iOS", "UserCancelledException: User cancelled the passkey interaction"],

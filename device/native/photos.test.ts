@@ -4,20 +4,31 @@ import * as ImagePicker from "expo-image-picker";
 import { photos } from "@/device/native/photos";
 
 jest.mock("expo-image-picker");
-jest.mock("expo-image-manipulator", () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: "jpeg" } }));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
 
 const picker = jest.mocked(ImagePicker);
 const IMAGE = { uri: "file:///cache/a.jpg", width: 4000, height: 3000 };
 
 function mockDecodedImage(width: number, height: number) {
   const bitmap = { width, height, release: jest.fn(), saveAsync: jest.fn(async () => IMAGE) };
-  const context = { resize: jest.fn().mockReturnThis(), renderAsync: async () => bitmap, release: jest.fn() };
-  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as unknown as ImageManipulatorContext);
+  const context = {
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: async () => bitmap,
+    release: jest.fn(),
+  };
+  jest
+    .mocked(ImageManipulator.manipulate)
+    .mockReturnValue(context as unknown as ImageManipulatorContext);
   return { bitmap, context };
 }
 
 test("reports a denied camera permission", async () => {
-  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false } as ImagePicker.CameraPermissionResponse);
+  picker.requestCameraPermissionsAsync.mockResolvedValue({
+    granted: false,
+  } as ImagePicker.CameraPermissionResponse);
 
   expect(await photos.pick("camera", 10)).toEqual({ status: "permission_denied" });
 });
@@ -29,7 +40,10 @@ test("returns no images when the user cancels", async () => {
 });
 
 test("keeps to the limit when the system's picker ignores it", async () => {
-  picker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [IMAGE, IMAGE, IMAGE] });
+  picker.launchImageLibraryAsync.mockResolvedValue({
+    canceled: false,
+    assets: [IMAGE, IMAGE, IMAGE],
+  });
 
   expect(await photos.pick("gallery", 2)).toEqual({ status: "picked", images: [IMAGE, IMAGE] });
 });

@@ -18,7 +18,10 @@ const library = jest.mocked(Notifications);
 const gateway = createPushGateway(jest.fn());
 
 function mockPermission(status: "granted" | "denied"): void {
-  const response = { status, granted: status === "granted" } as Notifications.NotificationPermissionsStatus;
+  const response = {
+    status,
+    granted: status === "granted",
+  } as Notifications.NotificationPermissionsStatus;
   library.getPermissionsAsync.mockResolvedValue(response);
   library.requestPermissionsAsync.mockResolvedValue(response);
 }
@@ -45,14 +48,18 @@ test("has no token when notifications are denied", async () => {
 
 test("has no token on Android without Firebase", async () => {
   mockPermission("granted");
-  library.getDevicePushTokenAsync.mockRejectedValue(new Error("Default FirebaseApp is not initialized"));
+  library.getDevicePushTokenAsync.mockRejectedValue(
+    new Error("Default FirebaseApp is not initialized"),
+  );
 
   expect(await gateway.requestToken()).toBeNull();
 });
 
 test("opens the push that launched the app for the first subscriber only", () => {
   library.getLastNotificationResponse.mockReturnValue(createResponse({ reportId: "report-1" }));
-  library.clearLastNotificationResponse.mockImplementation(() => library.getLastNotificationResponse.mockReturnValue(null));
+  library.clearLastNotificationResponse.mockImplementation(() =>
+    library.getLastNotificationResponse.mockReturnValue(null),
+  );
   const handler = jest.fn();
 
   gateway.onOpen(handler);

@@ -3,7 +3,11 @@ import { Platform } from "react-native";
 
 import { createSystem } from "@/device/native/system";
 
-jest.mock("expo-linking", () => ({ openURL: jest.fn(), getLinkingURL: jest.fn(), addEventListener: jest.fn() }));
+jest.mock("expo-linking", () => ({
+  openURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 afterEach(() => jest.restoreAllMocks());
 
