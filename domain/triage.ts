@@ -1,6 +1,17 @@
+import pickBy from "lodash/pickBy";
+
+import type { ReportFields, ReportSummary } from "@/domain/report";
+import { isLocked } from "@/domain/report-access";
+import type { ReportEdit, StatusStep } from "@/domain/report-edit";
 import type { ReportStatus } from "@/domain/types";
 
-export type StatusStep = { from: ReportStatus; to: ReportStatus };
+/** The most reports that "select all" takes. */
+export const MAX_TRIAGE_COUNT = 500;
+
+/** An undefined field is left as it is. */
+export type TriageFields = Partial<
+  Pick<ReportFields, "priority" | "projectId" | "assigneeId" | "dueDate">
+>;
 
 const STEPS_TO_PLANNED: StatusStep[] = [
   { from: "new", to: "inspected" },
@@ -11,4 +22,23 @@ const STEPS_TO_PLANNED: StatusStep[] = [
 export function getStepsToPlanned(status: ReportStatus): StatusStep[] {
   const firstIndex = STEPS_TO_PLANNED.findIndex((step) => step.from === status);
   return firstIndex === -1 ? [] : STEPS_TO_PLANNED.slice(firstIndex);
+}
+
+/** Returns an edit for each report that `fields`, or the move to planned, would change. */
+export function buildTriageEdits(
+  reports: ReportSummary[],
+  fields: TriageFields,
+  shouldPlan: boolean,
+): (ReportEdit & { clientId: string })[] {
+  return reports
+    .filter((report) => !isLocked(report.status))
+    .map((report) => ({
+      clientId: report.clientId,
+      fields: pickBy(
+        fields,
+        (value, name) => value !== undefined && value !== report[name as keyof TriageFields],
+      ),
+      transitions: shouldPlan ? getStepsToPlanned(report.status) : [],
+    }))
+    .filter((edit) => Object.keys(edit.fields).length > 0 || edit.transitions.length > 0);
 }

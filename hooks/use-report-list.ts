@@ -16,6 +16,8 @@ export type ReportList = {
   /** A window of at most 1,000 rows, which `loadNext` and `loadPrevious` move. */
   reports: ReportSummary[];
   totalCount: number;
+  /** True once the window has reached its size limit, so that paging drops rows at one end. */
+  isWindowed: boolean;
   /** True until the first local read ends. For the first download, see `useSyncStatus`. */
   isLoading: boolean;
   error: Error | null;
@@ -47,6 +49,7 @@ export function useReportList(filter: ReportFilter, sort: ReportSort): ReportLis
   return {
     reports: data?.reports ?? NO_REPORTS,
     totalCount,
+    isWindowed: limit >= MAX_WINDOW_SIZE,
     isLoading: isPending,
     error,
     loadNext() {

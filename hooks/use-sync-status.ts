@@ -12,8 +12,6 @@ export type SyncStatus = Omit<OutboxState, "notices"> & {
   failedEntries: OutboxEntry[];
   /** Pulls and sends everything pending. Never rejects. */
   syncNow: () => Promise<void>;
-  /** For pull to refresh: starts `syncNow`, and resolves without waiting for uploads. */
-  refresh: () => Promise<void>;
 };
 
 /** Selects one value, for a component that should not render on every step of a sync. */
@@ -30,10 +28,15 @@ export function useSyncStatus(): SyncStatus {
     pendingEntries,
     failedEntries,
     syncNow: engine.syncNow,
-    refresh() {
-      void engine.syncNow();
-      return engine.pullChanges();
-    },
+  };
+}
+
+/** For pull to refresh: starts a sync, and resolves without waiting for uploads. */
+export function useRefresh(): () => Promise<void> {
+  const { engine } = useMemberSession();
+  return () => {
+    void engine.syncNow();
+    return engine.pullChanges();
   };
 }
 

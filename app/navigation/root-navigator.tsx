@@ -1,6 +1,7 @@
 import { MemberProvider } from "@/app/member-provider";
 import { MemberNavigator } from "@/app/navigation/member-navigator";
 import { ThemedNavigationContainer } from "@/app/navigation/themed-navigation-container";
+import { SyncProvider } from "@/components/sync/sync-provider";
 import { useSession } from "@/hooks/use-session";
 
 export function RootNavigator() {
@@ -16,7 +17,9 @@ export function RootNavigator() {
       organisation={me.organisation}
     >
       <ThemedNavigationContainer>
-        <MemberNavigator />
+        <SyncProvider>
+          <MemberNavigator />
+        </SyncProvider>
       </ThemedNavigationContainer>
     </MemberProvider>
   );

@@ -8,6 +8,7 @@ import { DashboardScreen } from "@/app/dashboard/dashboard-screen";
 import { MapScreen } from "@/app/map/map-screen";
 import { MoreScreen } from "@/app/more/more-screen";
 import type { TabRoutes } from "@/app/navigation/routes";
+import { ReportsScreen } from "@/app/reports/reports-screen";
 import { Icon } from "@/components/ui/icon";
 import { TEXT_STYLES } from "@/constants/typography";
 import { usePermission } from "@/hooks/use-current-member";
@@ -30,6 +31,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const canViewDashboard = usePermission("view_dashboard");
+  const canViewReports = usePermission("view_reports_tab");
 
   function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
     const { icon, label } = TAB_APPEARANCE[name];
@@ -52,7 +54,7 @@ export function TabNavigator() {
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       {canViewDashboard && <Tab.Screen name="Dashboard" component={DashboardScreen} />}
 
-      {/* Reports */}
+      {canViewReports && <Tab.Screen name="Reports" component={ReportsScreen} />}
 
       <Tab.Screen name="Map" component={MapScreen} />
 

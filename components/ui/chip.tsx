@@ -83,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
-  row: { flexGrow: 0, flexShrink: 0 },
-  rowContent: { gap: SPACING.inline, paddingHorizontal: SPACING.screen },
+  // The padding leaves room for a button's badge.
+  row: { flexGrow: 0, flexShrink: 0, marginTop: -6 },
+  rowContent: { gap: SPACING.inline, paddingTop: 6, paddingHorizontal: SPACING.screen },
 }));

@@ -1,4 +1,4 @@
-import { type StyleProp, View, type ViewStyle } from "react-native";
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text, type Tone } from "@/components/ui/text";
@@ -17,6 +17,7 @@ type IconButtonProps = {
   badgeCount?: number;
   badgeTone?: "error" | "warning" | "primary";
   isDisabled?: boolean;
+  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -30,7 +31,11 @@ export function IconButton({ badgeCount = 0, badgeTone = "error", ...props }: Ic
       onPress={() => props.onPress()}
       style={[styles.button, props.style]}
     >
-      <Icon name={props.icon} size={22} tone={props.tone} />
+      {props.isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        <Icon name={props.icon} size={22} tone={props.tone} />
+      )}
       {badgeCount > 0 && (
         <View style={[styles.badge, { backgroundColor: colors[badgeTone] }]}>
           <Text variant="metaStrong" color={colors.onError} maxFontSizeMultiplier={1.2}>

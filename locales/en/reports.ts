@@ -33,9 +33,6 @@ export const reports = {
     priority: "Priority",
     due_date: "Due date",
     nearest: "Nearest",
-    locating: "Finding your location…",
-    locationDenied: "Allow location to sort by distance. Open settings",
-    locationFailed: "Your location could not be found. Try again",
   },
   agenda: {
     nextJob: "Your next job",

@@ -1,1 +1,52 @@
-export const sync = {};
+export const sync = {
+  status: "Sync status",
+  pendingTitle: {
+    one: "1 change not sent yet",
+    other: "%{count} changes not sent yet",
+  },
+  syncedTitle: "Everything is sent",
+  safe: "Safe on this phone.",
+  lastSynced: "Last synced: %{time}.",
+  neverSynced: "Not synced yet.",
+  syncNow: "Sync now",
+  offline: "Offline · you can keep working",
+  offlineChanges: {
+    one: "Offline · 1 change saved on this phone",
+    other: "Offline · %{count} changes saved on this phone",
+  },
+  failedChanges: {
+    one: "1 change could not be sent",
+    other: "%{count} changes could not be sent",
+  },
+  backfill: "Downloading reports · %{percent}%",
+  moreReports: {
+    one: "And 1 more",
+    other: "And %{count} more",
+  },
+  kind: {
+    report: "New report",
+    report_update: "Edit",
+    status: "Status change",
+    comment: "Comment",
+    photo: "Photo",
+    photo_removal: "Photo removal",
+  },
+  photoProgress: "Photos · %{sent} of %{total} sent",
+  waiting: "waiting for a connection",
+  sending: "sending",
+  retrying: "will be tried again",
+  correct: "Correct",
+  retry: "Retry",
+  discardTitle: "Discard this change?",
+  discardDescription: "It exists only on this phone and cannot be brought back.",
+  discardReportTitle: "Discard this report?",
+  discardReportDescription:
+    "The report, with its photos and comments, exists only on this phone and cannot be brought back.",
+  notice: {
+    change_failed: "%{report}: your change could not be sent. It is kept on this phone.",
+    noteKept: "Your note is kept with the unsent changes.",
+    edit_superseded: "%{report}: someone changed “%{field}” after you, so their version stays.",
+    assignee_unavailable: "%{report} was saved without your assignee, who is no longer available.",
+    status_conflict: "%{report}: someone else changed the status first. You now see the latest.",
+  },
+};

@@ -35,9 +35,6 @@ export const reports: typeof source = {
     priority: "Prioriteit",
     due_date: "Einddatum",
     nearest: "Dichtstbij",
-    locating: "Je locatie wordt bepaald…",
-    locationDenied: "Sta locatie toe om op afstand te sorteren. Instellingen openen",
-    locationFailed: "Je locatie is niet gevonden. Opnieuw proberen",
   },
   agenda: {
     nextJob: "Je volgende klus",

@@ -1,0 +1,48 @@
+import { useFocusEffect } from "@react-navigation/native";
+import omit from "lodash/omit";
+import { useCallback, useState } from "react";
+import { BackHandler } from "react-native";
+
+import type { ReportSummary } from "@/domain/report";
+
+export type ReportSelection = {
+  isActive: boolean;
+  /** The reports as the user saw them when selecting. */
+  reports: ReportSummary[];
+  isSelected: (report: ReportSummary) => boolean;
+  toggle: (report: ReportSummary) => void;
+  /** Starts selecting, or replaces the selection. */
+  replace: (reports: ReportSummary[]) => void;
+  stop: () => void;
+};
+
+export function useReportSelection(): ReportSelection {
+  const [reportsById, setReportsById] = useState<Record<string, ReportSummary> | null>(null);
+  const isActive = reportsById !== null;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive) return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        setReportsById(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isActive]),
+  );
+
+  return {
+    isActive,
+    reports: Object.values(reportsById ?? {}),
+    isSelected: (report) => reportsById?.[report.clientId] !== undefined,
+    toggle: (report) =>
+      setReportsById((current) =>
+        current?.[report.clientId]
+          ? omit(current, report.clientId)
+          : { ...current, [report.clientId]: report },
+      ),
+    replace: (reports) =>
+      setReportsById(Object.fromEntries(reports.map((report) => [report.clientId, report]))),
+    stop: () => setReportsById(null),
+  };
+}
