@@ -21,9 +21,9 @@ export type ApiClientOptions = {
   apiUrl: string;
   tokens: TokenPair;
   /** Aborts every request when the sign-in ends. */
-  signal: AbortSignal;
-  storeTokens: (tokens: TokenPair) => Promise<void>;
-  onSignInRefused: () => void;
+  signal?: AbortSignal;
+  storeTokens?: (tokens: TokenPair) => Promise<void>;
+  onSignInRefused?: () => void;
 };
 
 function rejectCaptivePortalPage(response: AxiosResponse): AxiosResponse {
@@ -60,10 +60,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       const body = { refreshToken: tokens.refreshToken };
       const { data } = await publicClient.post<TokenPair>("/auth/refresh", body);
       // Stored before use: using the successor invalidates the previous refresh token.
-      await options.storeTokens(data);
+      await options.storeTokens?.(data);
       tokens = data;
     } catch (error) {
-      if (hasErrorCode(error, "unauthenticated")) options.onSignInRefused();
+      if (hasErrorCode(error, "unauthenticated")) options.onSignInRefused?.();
       throw error;
     } finally {
       pendingRefresh = null;

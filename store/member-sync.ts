@@ -11,7 +11,7 @@ import {
   loadOutboxEntries,
   type OutboxStore,
 } from "@/store/outbox.store";
-import { removeOrphanedPhotoFiles } from "@/sync/photo-files";
+import { getPhotoDirectory, removeOrphanedPhotoFiles } from "@/sync/photo-files";
 import type { SyncContext, SyncListener } from "@/sync/sync-context";
 import { createSyncEngine, type SyncEngine } from "@/sync/sync-engine";
 
@@ -31,6 +31,12 @@ export type MemberSync = {
 
 function getDatabaseName(userId: string): string {
   return `berm-${userId}.db`;
+}
+
+/** Erases what `close` keeps. Call it after `close`. */
+export async function eraseUnsentWork(device: DeviceServices, userId: string): Promise<void> {
+  await device.sqlite.delete(getDatabaseName(userId));
+  await device.files.remove(getPhotoDirectory(userId));
 }
 
 function createReplicaQueryClient(): QueryClient {

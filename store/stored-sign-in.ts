@@ -9,19 +9,16 @@ export async function storeTokens(device: DeviceServices, tokens: TokenPair): Pr
   await device.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
 }
 
+export async function loadTokens(device: DeviceServices): Promise<TokenPair | null> {
+  return JSON.parse((await device.secureStorage.getItem(TOKENS_KEY)) ?? "null");
+}
+
 export async function storeMe(device: DeviceServices, me: Me): Promise<void> {
   await device.preferences.setItem(ME_KEY, JSON.stringify(me));
 }
 
-/** Requires both parts: after a reinstall iOS keeps the tokens, but not the preferences. */
-export async function loadSignIn(
-  device: DeviceServices,
-): Promise<{ tokens: TokenPair; me: Me } | null> {
-  const [tokens, me] = await Promise.all([
-    device.secureStorage.getItem(TOKENS_KEY),
-    device.preferences.getItem(ME_KEY),
-  ]);
-  return tokens && me ? { tokens: JSON.parse(tokens), me: JSON.parse(me) } : null;
+export async function loadMe(device: DeviceServices): Promise<Me | null> {
+  return JSON.parse((await device.preferences.getItem(ME_KEY)) ?? "null");
 }
 
 export async function eraseSignIn(device: DeviceServices): Promise<void> {

@@ -4,7 +4,7 @@ import { isOfKind, type OutboxItem } from "@/domain/outbox";
 import type { LocalPhoto } from "@/domain/report";
 import type { SyncContext } from "@/sync/sync-context";
 
-function getPhotoDirectory(userId: string): string {
+export function getPhotoDirectory(userId: string): string {
   return `members/${userId}/photos`;
 }
 

@@ -3,6 +3,15 @@ import type { StackScreenProps } from "@react-navigation/stack";
 
 import type { ReportFilter } from "@/domain/report-filter";
 
+export type AuthRoutes = {
+  SignIn: undefined;
+  CodeEntry: { email: string };
+  Welcome: undefined;
+  CreateOrganisation: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthRoutes> = StackScreenProps<AuthRoutes, Name>;
+
 export type TabRoutes = {
   Dashboard: undefined;
   Reports: undefined;
@@ -37,6 +46,7 @@ export type MemberRoutes = {
   // Settings
   OrganisationSettings: undefined;
   AccountSettings: undefined;
+  Passkeys: undefined;
 };
 
 export type MemberScreenProps<Name extends keyof MemberRoutes> = StackScreenProps<

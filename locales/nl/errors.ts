@@ -18,6 +18,11 @@ export const errors: typeof source = {
   membership_required: "Je bent geen lid van een organisatie.",
   code_incorrect: "Die code klopt niet. Controleer de e-mail en probeer het opnieuw.",
   code_expired: "Die code is verlopen. Vraag een nieuwe aan.",
+  passkey_invalid:
+    "De passkey kon niet worden gecontroleerd. Probeer het opnieuw of gebruik een code.",
+  passkey_unknown: "Deze passkey is uit je account verwijderd. Log in met een code.",
+  passkey_limit_reached: "Je hebt het maximale aantal passkeys. Verwijder er eerst een.",
+  organisation_deletion_unconfirmed: "Je bent het enige actieve lid van je organisatie.",
   already_member: "Dit e-mailadres is al lid van een organisatie.",
   last_admin:
     "De organisatie heeft minstens één actieve beheerder nodig. Maak eerst iemand anders beheerder.",

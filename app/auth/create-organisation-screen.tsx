@@ -1,0 +1,79 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+
+import type { AuthScreenProps } from "@/app/navigation/routes";
+import { CountryField } from "@/components/auth/country-field";
+import { OnboardingActions } from "@/components/auth/onboarding-actions";
+import { OnboardingHeader } from "@/components/auth/onboarding-header";
+import { Button } from "@/components/ui/button";
+import { ErrorBanner } from "@/components/ui/error-banner";
+import { StackHeader } from "@/components/ui/header";
+import { ScrollScreen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
+import { createNewOrganisationSchema } from "@/domain/account-forms";
+import { RULES } from "@/generated/rules";
+import { useDevice } from "@/hooks/use-device";
+import { useCreateOrganisation } from "@/hooks/use-onboarding";
+import { useTranslation } from "@/hooks/use-translation";
+
+export function CreateOrganisationScreen({ navigation }: AuthScreenProps<"CreateOrganisation">) {
+  const t = useTranslation();
+  const { regionCode } = useDevice().system.getLocale();
+  const creation = useCreateOrganisation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createNewOrganisationSchema(t)),
+    defaultValues: {
+      name: "",
+      country: RULES.countries.find((code) => code === regionCode) ?? "",
+      displayName: "",
+    },
+  });
+  const name = useController({ control, name: "name" });
+  const country = useController({ control, name: "country" });
+  const displayName = useController({ control, name: "displayName" });
+  const submit = handleSubmit((organisation) => creation.mutate(organisation));
+
+  const title = t("auth.organisation.create");
+  const isFirstScreen = !navigation.canGoBack();
+  return (
+    <ScrollScreen
+      header={isFirstScreen ? <OnboardingHeader title={title} /> : <StackHeader title={title} />}
+      footer={
+        <>
+          <ErrorBanner error={creation.error} />
+          <Button label={title} isLoading={creation.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Text tone="textSecondary">{t("auth.organisation.introduction")}</Text>
+      <TextField
+        label={t("auth.organisation.name")}
+        error={name.fieldState.error?.message}
+        value={name.field.value}
+        onChangeText={name.field.onChange}
+        icon="business-outline"
+        autoCapitalize="words"
+        autoComplete="organization"
+      />
+      <CountryField
+        error={country.fieldState.error?.message}
+        value={country.field.value}
+        onChange={country.field.onChange}
+      />
+      <TextField
+        label={t("auth.displayName")}
+        hint={t("auth.displayNameHint")}
+        error={displayName.fieldState.error?.message}
+        value={displayName.field.value}
+        onChangeText={displayName.field.onChange}
+        onSubmitEditing={submit}
+        icon="person-outline"
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+      />
+      {isFirstScreen && <OnboardingActions />}
+    </ScrollScreen>
+  );
+}
