@@ -1,4 +1,6 @@
 import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { ImageSource } from "expo-image";
+import { useSyncExternalStore } from "react";
 
 import type { ApiClient } from "@/api/client";
 import {
@@ -9,8 +11,12 @@ import {
   uploadLogo,
 } from "@/api/organisation";
 import type { ImageFile } from "@/device/photos";
+import { useCurrentMember } from "@/hooks/use-current-member";
 import { useDevice } from "@/hooks/use-device";
 import { useMemberSession } from "@/hooks/use-member-session";
+
+/** Formats that a phone's gallery holds and the server does not read. */
+const UNSUPPORTED_FORMAT_PATTERN = /\.(heic|heif|avif)$/i;
 
 /** The mutation stays pending until `useCurrentMember` returns the changed organisation. */
 function useOrganisationMutation<Input>(send: (api: ApiClient, input: Input) => Promise<void>) {
@@ -26,16 +32,27 @@ export function useUpdateOrganisation() {
 }
 
 export function useUploadLogo() {
-  const { files } = useDevice();
+  const { files, photos } = useDevice();
   return useOrganisationMutation(async (api, image: ImageFile) => {
+    // `resize` writes a JPEG, which would turn the transparent background of a PNG black.
+    const { uri } = UNSUPPORTED_FORMAT_PATTERN.test(image.uri) ? await photos.resize(image) : image;
     const form = new FormData();
-    await files.appendToForm(form, "file", { uri: image.uri, name: "logo", mimeType: "image/png" });
+    await files.appendToForm(form, "file", { uri, name: "logo", mimeType: "application/octet-stream" });
     await uploadLogo(api, form);
   });
 }
 
 export function useRemoveLogo() {
   return useOrganisationMutation<void>(removeLogo);
+}
+
+/** Null without a logo. */
+export function useLogoSource(): ImageSource | null {
+  const { api, outboxStore } = useMemberSession();
+  const { logoUrl } = useCurrentMember().organisation;
+  const accessToken = useSyncExternalStore(outboxStore.subscribe, api.getAccessToken);
+  if (!logoUrl) return null;
+  return { uri: api.getUri({ url: logoUrl }), headers: { Authorization: `Bearer ${accessToken}` } };
 }
 
 export function useTimeZones(): UseQueryResult<TimeZone[]> {

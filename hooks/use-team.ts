@@ -1,4 +1,4 @@
-import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import type { ApiClient } from "@/api/client";
 import {
@@ -9,12 +9,18 @@ import {
   revokeInvitation,
 } from "@/api/invitations";
 import { type MemberChanges, updateMember } from "@/api/members";
+import { usePermission } from "@/hooks/use-current-member";
 import { useMemberSession } from "@/hooks/use-member-session";
 
-/** The invitations that were not accepted. */
-export function useInvitations(): UseQueryResult<Invitation[]> {
+/** The member's invitation, until they accept it. */
+export function useMemberInvitation(memberId: string): Invitation | undefined {
   const { api } = useMemberSession();
-  return useQuery({ queryKey: ["members", "invitations"], queryFn: () => fetchInvitations(api) });
+  const invitations = useQuery({
+    queryKey: ["members", "invitations"],
+    queryFn: () => fetchInvitations(api),
+    enabled: usePermission("view_team"),
+  });
+  return invitations.data?.find(({ userId }) => userId === memberId);
 }
 
 /** The mutation stays pending until the member list shows the change. */
