@@ -17,7 +17,7 @@ export function useReassignReports(memberId: string) {
     mutationFn: async (assigneeId: string | null) => {
       const filter = getUnfinishedWorkFilter(memberId);
       const reports = await readReports(filter, { by: "due_date" }, Number.MAX_SAFE_INTEGER);
-      await editReports(reports.map(({ clientId }) => ({ clientId, changes: { assigneeId } })));
+      await editReports(reports.map(({ clientId }) => ({ clientId, fields: { assigneeId } })));
       return reports.length;
     },
   });
