@@ -9,6 +9,7 @@ import { exportText } from "@/locales/en/exports";
 import { imports } from "@/locales/en/imports";
 import { inbox } from "@/locales/en/inbox";
 import { map } from "@/locales/en/map";
+import { organisation } from "@/locales/en/organisation";
 import { plan } from "@/locales/en/plan";
 import { projects } from "@/locales/en/projects";
 import { reports } from "@/locales/en/reports";
@@ -28,6 +29,7 @@ export const en = {
   imports,
   inbox,
   map,
+  organisation,
   plan,
   projects,
   reports,

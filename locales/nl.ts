@@ -9,6 +9,7 @@ import { exportText } from "@/locales/nl/exports";
 import { imports } from "@/locales/nl/imports";
 import { inbox } from "@/locales/nl/inbox";
 import { map } from "@/locales/nl/map";
+import { organisation } from "@/locales/nl/organisation";
 import { plan } from "@/locales/nl/plan";
 import { projects } from "@/locales/nl/projects";
 import { reports } from "@/locales/nl/reports";
@@ -28,6 +29,7 @@ export const nl = {
   imports,
   inbox,
   map,
+  organisation,
   plan,
   projects,
   reports,

@@ -1,0 +1,25 @@
+import type { organisation as source } from "@/locales/en/organisation";
+
+export const organisation: typeof source = {
+  saved: "Opgeslagen",
+  offline: "Je bent offline. Om deze instellingen te wijzigen heb je verbinding nodig.",
+  name: "Naam",
+  nameTitle: "Naam van de organisatie",
+  timeZone: "Tijdzone",
+  timeZoneHint: "Voor planning en exports",
+  mapCenter: "Middelpunt van de kaart",
+  mapCenterHint: "Hier opent de kaart zonder locatie",
+  locationSharing: "Locatie delen",
+  locationSharingHint:
+    "Teamleden kunnen hun positie tonen zolang Berm open is. Uitzetten wist alle posities.",
+  logo: {
+    title: "Logo",
+    hint: "Staat op je pdf-exports",
+    choose: "Logo kiezen",
+    replace: "Logo vervangen",
+    remove: "Logo verwijderen",
+    removeConsequence: "Op nieuwe pdf-exports staat dan alleen de naam van je organisatie.",
+    removeConfirm: "Verwijderen",
+    permissionDenied: "Berm heeft toegang tot je foto's nodig voor het logo. Open instellingen",
+  },
+};
