@@ -1,0 +1,97 @@
+import { PREVIEW_URL } from "@/e2e/support/environment";
+import { expect, test, waitForPush, waitForPushToken } from "@/e2e/support/fixtures";
+import { addComment, createReport } from "@/e2e/support/records";
+
+test("a comment is pushed to the assignee, and opening it leads to the report", async ({
+  organisation,
+  openPhone,
+}) => {
+  const planner = await organisation.addMember("planner");
+  // Assigned by the assignee, so that the comment's push is the only one.
+  const report = await createReport(planner, { assigneeId: planner.id });
+  const phone = await openPhone(planner);
+  const token = await waitForPushToken(phone);
+
+  await addComment(organisation.admin, report, "Bring the pump");
+  const push = await waitForPush(token);
+  await phone.page.evaluate((target) => bermPreview.openPush(target), push);
+
+  expect(push.body).toBe("Marieke van Dijk: Bring the pump");
+  await expect(phone.page.getByText("Bring the pump", { exact: true })).toBeVisible();
+});
+
+test("a push opens its report from a cold start", async ({ organisation, openPhone }) => {
+  const worker = await organisation.addMember("field");
+  const { page } = await openPhone(worker);
+  await page.goto("about:blank");
+  const report = await createReport(organisation.admin, { assigneeId: worker.id });
+  await addComment(organisation.admin, report, "Bring the pump");
+
+  await page.goto(`${PREVIEW_URL}/?push=${report.id}`);
+
+  await expect(page.getByText("Bring the pump", { exact: true })).toBeVisible();
+});
+
+test("a batch of assignments sends one push, which opens the inbox", async ({
+  organisation,
+  openPhone,
+}) => {
+  const worker = await organisation.addMember("field");
+  const phone = await openPhone(worker);
+  const token = await waitForPushToken(phone);
+
+  for (let index = 0; index < 60; index++) {
+    await createReport(organisation.admin, { assigneeId: worker.id });
+  }
+  const push = await waitForPush(token);
+  await phone.page.evaluate((target) => bermPreview.openPush(target), push);
+
+  expect(push.title).toBe("60 reports were assigned to you");
+  await expect(phone.page.getByRole("heading", { name: "Inbox" })).toBeVisible();
+});
+
+test("the bell counts a new item until its report is opened", async ({
+  organisation,
+  openPhone,
+}) => {
+  const worker = await organisation.addMember("field");
+  const report = await createReport(worker);
+  const { page } = await openPhone(worker);
+
+  await addComment(organisation.admin, report, "Which side of the road?");
+  await page.getByRole("button", { name: "Inbox, 1 unread" }).click();
+  await page.getByRole("button", { name: "Unread, Marieke van Dijk commented" }).click();
+
+  await expect(page.getByText("Which side of the road?", { exact: true })).toBeVisible();
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByRole("button", { name: /^Marieke van Dijk commented/ })).toBeVisible();
+});
+
+test("marking all as read clears the bell", async ({ organisation, openPhone }) => {
+  const worker = await organisation.addMember("field");
+  await createReport(worker, { priority: "urgent" });
+  await createReport(worker, { priority: "urgent" });
+  const { page } = await openPhone(organisation.admin);
+  await page.getByRole("button", { name: "Inbox, 2 unread" }).click();
+
+  await page.getByRole("button", { name: "Mark all as read" }).click();
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByRole("button", { name: "Inbox", exact: true })).toBeVisible();
+});
+
+test("offline, the inbox keeps its items and states their age", async ({
+  organisation,
+  openPhone,
+}) => {
+  await createReport(await organisation.addMember("field"), { priority: "urgent" });
+  const phone = await openPhone(organisation.admin);
+  const item = phone.page.getByRole("button", { name: "made an urgent report" });
+  await phone.page.getByRole("button", { name: "Inbox, 1 unread" }).click();
+  await expect(item).toBeVisible();
+
+  await phone.goOffline();
+
+  await expect(phone.page.getByText("Offline · last updated").last()).toBeVisible();
+  await expect(item).toBeVisible();
+});
