@@ -67,11 +67,9 @@ export const team = {
   enable: { action: "Enable member", done: "%{name} can sign in again" },
   join: {
     title: "Invitation",
-    overline: "You are invited",
     heading: "Join %{organisation}",
     invitedBy: "Invited by %{name}",
-    name: "Your name",
-    nameHint: "Your colleagues see it on reports and comments.",
+    email: "You sign in with this address",
     accept: "Accept invitation",
     switchAccount:
       "You are signed in as %{email}. Accepting signs that account out; its unsent work stays on this phone.",

@@ -70,11 +70,9 @@ export const team: typeof source = {
   enable: { action: "Teamlid activeren", done: "%{name} kan weer inloggen" },
   join: {
     title: "Uitnodiging",
-    overline: "Je bent uitgenodigd",
     heading: "Sluit je aan bij %{organisation}",
     invitedBy: "Uitgenodigd door %{name}",
-    name: "Je naam",
-    nameHint: "Je collega's zien die bij meldingen en reacties.",
+    email: "Met dit adres log je in",
     accept: "Uitnodiging accepteren",
     switchAccount:
       "Je bent ingelogd als %{email}. Als je accepteert, wordt dat account uitgelogd; niet-verzonden werk blijft op deze telefoon.",
