@@ -22,6 +22,10 @@ export async function deleteMe(
   await api.delete("/me", { params, timeout: DELETION_TIMEOUT_MS });
 }
 
+export async function storePushToken(api: ApiClient, token: string): Promise<void> {
+  await api.put("/me/push-token", { token });
+}
+
 export async function revokeSignIn(api: ApiClient): Promise<void> {
   await api.post("/auth/sign-out");
 }

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { InvitationGate } from "@/app/invitation/invitation-gate";
 import { RootNavigator } from "@/app/navigation/root-navigator";
 import { RecoveryScreen } from "@/app/recovery-screen";
 import { SessionProvider } from "@/app/session-provider";
@@ -22,7 +23,9 @@ export function App({ device }: { device: DeviceServices }) {
                 FallbackComponent={RecoveryScreen}
                 onError={(error) => device.crashReporter.recordError(error)}
               >
-                <RootNavigator />
+                <InvitationGate>
+                  <RootNavigator />
+                </InvitationGate>
               </ErrorBoundary>
             </SessionProvider>
             <ToastHost />

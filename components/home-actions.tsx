@@ -1,3 +1,4 @@
+import { InboxButton } from "@/components/inbox/inbox-button";
 import { SyncButton } from "@/components/sync/sync-button";
 
 /** The header buttons of each role's first tab. */
@@ -5,6 +6,7 @@ export function HomeActions() {
   return (
     <>
       <SyncButton />
+      <InboxButton />
     </>
   );
 }

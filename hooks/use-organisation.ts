@@ -37,7 +37,11 @@ export function useUploadLogo() {
     // `resize` writes a JPEG, which would turn the transparent background of a PNG black.
     const { uri } = UNSUPPORTED_FORMAT_PATTERN.test(image.uri) ? await photos.resize(image) : image;
     const form = new FormData();
-    await files.appendToForm(form, "file", { uri, name: "logo", mimeType: "application/octet-stream" });
+    await files.appendToForm(form, "file", {
+      uri,
+      name: "logo",
+      mimeType: "application/octet-stream",
+    });
     await uploadLogo(api, form);
   });
 }

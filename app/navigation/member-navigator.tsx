@@ -1,11 +1,16 @@
 import { createStackNavigator } from "@react-navigation/stack";
 
+import { InboxScreen } from "@/app/inbox/inbox-screen";
 import type { MemberRoutes } from "@/app/navigation/routes";
 import { useStackOptions } from "@/app/navigation/stack-options";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
-import { AccountSettingsScreen } from "@/app/settings/account-settings-screen";
-import { PasskeysScreen } from "@/app/settings/passkeys-screen";
 import { ReportListScreen } from "@/app/reports/report-list-screen";
+import { AccountSettingsScreen } from "@/app/settings/account-settings-screen";
+import { OrganisationSettingsScreen } from "@/app/settings/organisation-settings-screen";
+import { PasskeysScreen } from "@/app/settings/passkeys-screen";
+import { InviteMemberScreen } from "@/app/team/invite-member-screen";
+import { MemberProfileScreen } from "@/app/team/member-profile-screen";
+import { TeamScreen } from "@/app/team/team-screen";
 
 const Stack = createStackNavigator<MemberRoutes>();
 
@@ -20,10 +25,15 @@ export function MemberNavigator() {
       {/* Planning */}
 
       {/* Team */}
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+      <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
 
       {/* Exports and imports */}
 
       {/* Settings */}
+      <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
       <Stack.Screen name="AccountSettings" component={AccountSettingsScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
     </Stack.Navigator>

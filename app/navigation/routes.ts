@@ -37,6 +37,8 @@ export type MemberRoutes = {
 
   // Team
   Team: undefined;
+  InviteMember: undefined;
+  MemberProfile: { memberId: string };
   Inbox: undefined;
 
   // Exports and imports

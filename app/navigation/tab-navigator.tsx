@@ -8,6 +8,7 @@ import { DashboardScreen } from "@/app/dashboard/dashboard-screen";
 import { MapScreen } from "@/app/map/map-screen";
 import { MoreScreen } from "@/app/more/more-screen";
 import type { TabRoutes } from "@/app/navigation/routes";
+import { usePushNavigation } from "@/app/navigation/use-push-navigation";
 import { ReportsScreen } from "@/app/reports/reports-screen";
 import { Icon } from "@/components/ui/icon";
 import { TEXT_STYLES } from "@/constants/typography";
@@ -30,6 +31,7 @@ export function TabNavigator() {
   const t = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  usePushNavigation();
   const canViewDashboard = usePermission("view_dashboard");
   const canViewReports = usePermission("view_reports_tab");
 

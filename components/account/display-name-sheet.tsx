@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { ComponentProps } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -13,6 +14,8 @@ type DisplayNameSheetProps = {
   title: string;
   submitLabel: string;
   initialName?: string;
+  /** For a name other than the user's own. */
+  inputProps?: Partial<ComponentProps<typeof TextField>>;
   isSaving: boolean;
   saveError: unknown;
   onSubmit: (displayName: string) => void;
@@ -47,6 +50,7 @@ export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameShee
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
+        {...props.inputProps}
       />
     </Sheet>
   );
