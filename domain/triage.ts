@@ -26,7 +26,7 @@ export function getStepsToPlanned(status: ReportStatus): StatusStep[] {
 
 /** Returns an edit for each report that `fields`, or the move to planned, would change. */
 export function buildTriageEdits(
-  reports: ReportSummary[],
+  reports: Omit<ReportSummary, "thumbnail">[],
   fields: TriageFields,
   shouldPlan: boolean,
 ): (ReportEdit & { clientId: string })[] {

@@ -4,6 +4,11 @@ import { InboxScreen } from "@/app/inbox/inbox-screen";
 import type { MemberRoutes } from "@/app/navigation/routes";
 import { useStackOptions } from "@/app/navigation/stack-options";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
+import { WeekPlanScreen } from "@/app/plan/week-plan-screen";
+import { ProjectDetailScreen } from "@/app/projects/project-detail-screen";
+import { ProjectEditorScreen } from "@/app/projects/project-editor-screen";
+import { ProjectMapScreen } from "@/app/projects/project-map-screen";
+import { ProjectsMapScreen } from "@/app/projects/projects-map-screen";
 import { ReportListScreen } from "@/app/reports/report-list-screen";
 import { AccountSettingsScreen } from "@/app/settings/account-settings-screen";
 import { OrganisationSettingsScreen } from "@/app/settings/organisation-settings-screen";
@@ -23,6 +28,11 @@ export function MemberNavigator() {
       <Stack.Screen name="ReportList" component={ReportListScreen} />
 
       {/* Planning */}
+      <Stack.Screen name="WeekPlan" component={WeekPlanScreen} />
+      <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+      <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+      <Stack.Screen name="ProjectMap" component={ProjectMapScreen} />
+      <Stack.Screen name="ProjectsMap" component={ProjectsMapScreen} />
 
       {/* Team */}
       <Stack.Screen name="Team" component={TeamScreen} />

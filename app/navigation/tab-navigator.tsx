@@ -9,6 +9,7 @@ import { MapScreen } from "@/app/map/map-screen";
 import { MoreScreen } from "@/app/more/more-screen";
 import type { TabRoutes } from "@/app/navigation/routes";
 import { usePushNavigation } from "@/app/navigation/use-push-navigation";
+import { ProjectsScreen } from "@/app/projects/projects-screen";
 import { ReportsScreen } from "@/app/reports/reports-screen";
 import { Icon } from "@/components/ui/icon";
 import { TEXT_STYLES } from "@/constants/typography";
@@ -34,6 +35,7 @@ export function TabNavigator() {
   usePushNavigation();
   const canViewDashboard = usePermission("view_dashboard");
   const canViewReports = usePermission("view_reports_tab");
+  const canViewProjects = usePermission("view_projects_tab");
 
   function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
     const { icon, label } = TAB_APPEARANCE[name];
@@ -60,7 +62,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Map" component={MapScreen} />
 
-      {/* Projects, with usePermission("view_projects_tab") */}
+      {canViewProjects && <Tab.Screen name="Projects" component={ProjectsScreen} />}
 
       <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>

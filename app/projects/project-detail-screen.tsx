@@ -25,7 +25,8 @@ export function ProjectDetailScreen({ navigation, route }: MemberScreenProps<"Pr
 
   function renderSections() {
     if (!project && query.isFetching) return <Skeleton />;
-    if (!project) return <EmptyState icon="briefcase-outline" title={t("projects.detail.notFound")} />;
+    if (!project)
+      return <EmptyState icon="briefcase-outline" title={t("projects.detail.notFound")} />;
     return (
       <>
         <ProjectSummaryCard project={project} />

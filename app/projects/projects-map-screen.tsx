@@ -45,7 +45,10 @@ function ProjectsMap({ projects, onOpen }: ProjectsMapProps) {
   return (
     <View style={styles.map}>
       <MapView
-        initialRegion={getRegionAround(markers.map(({ centre }) => centre), MAP_SPANS.street)}
+        initialRegion={getRegionAround(
+          markers.map(({ centre }) => centre),
+          MAP_SPANS.street,
+        )}
         colorScheme={colorScheme}
         isInteractive
         onPress={() => setSelectedId(null)}

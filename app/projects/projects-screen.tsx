@@ -37,7 +37,11 @@ export function ProjectsScreen() {
                 icon="briefcase-outline"
                 title={t("projects.empty.title")}
                 description={t("projects.empty.description")}
-                action={canManage ? { label: t("projects.editor.create"), onPress: openEditor } : undefined}
+                action={
+                  canManage
+                    ? { label: t("projects.editor.create"), onPress: openEditor }
+                    : undefined
+                }
               />
             ) : (
               <ProjectList

@@ -35,7 +35,9 @@ export function ProjectMembers({ project }: { project: Project }) {
           />
         ))}
       </ListGroup>
-      {isSheetOpen && <ProjectMembersSheet project={project} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <ProjectMembersSheet project={project} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -16,7 +16,13 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
-type CountTile = { label: string; count: number; icon: IconName; tint: TintName; filter: ReportFilter };
+type CountTile = {
+  label: string;
+  count: number;
+  icon: IconName;
+  tint: TintName;
+  filter: ReportFilter;
+};
 type StatusCountsCardProps = {
   project: Project;
   onOpen: (filter: ReportFilter, title: string) => void;

@@ -37,7 +37,6 @@ export const projects = {
   },
   map: {
     title: "Project map",
-    open: "Open project",
     empty: "No projects to show",
     emptyDescription: "A project that is not closed appears here once it has a report.",
     unlocated: {
@@ -60,6 +59,7 @@ export const projects = {
     offline: "You are offline. Saving a project needs a connection.",
     create: "Create project",
     saved: "Project saved",
+    discardDescription: "What you entered here will not be saved.",
     nameRequired: "Enter a name.",
     codeRequired: "Enter a code.",
     categoryRequired: "Choose a category.",

@@ -1,3 +1,32 @@
 import type { plan as source } from "@/locales/en/plan";
 
-export const plan: typeof source = {};
+export const plan: typeof source = {
+  week: "Week %{number}",
+  previousWeek: "Vorige week",
+  nextWeek: "Volgende week",
+  thisWeek: "Deze week",
+  searchCrew: "Zoek een collega",
+  noCrewMatch: "Niemand gevonden",
+  jobCount: { one: "1 klus", other: "%{count} klussen" },
+  free: "Vrij",
+  queue: { unplanned: "In te plannen", overdue: "Te laat", undated: "Zonder datum" },
+  queueEmpty: {
+    unplanned: "Alles is ingepland. Nieuwe meldingen komen hier.",
+    overdue: "Niets is te laat.",
+    undated: "Al het ingeplande werk heeft een datum.",
+  },
+  noReportMatch: "Geen melding gevonden.",
+  searchReports: "Zoek op titel of nummer",
+  chooseReport: "Kies een melding",
+  allReports: "Alle",
+  chooseCell: "Tik op een dag bij een collega",
+  cancelSelection: "Deze melding niet inplannen",
+  addReport: "Melding toevoegen",
+  open: "Openen",
+  openReport: "%{title} openen",
+  showMore: "Toon meer",
+  move: "Verplaatsen",
+  moveReport: "%{title} verplaatsen",
+  dayEmpty: "Op deze dag staat niets gepland.",
+  scheduled: "Ingepland: %{cell}",
+};

@@ -39,7 +39,6 @@ export const projects: typeof source = {
   },
   map: {
     title: "Projectenkaart",
-    open: "Project openen",
     empty: "Geen projecten om te tonen",
     emptyDescription: "Een project dat niet gesloten is, staat hier zodra het een melding heeft.",
     unlocated: {
@@ -62,6 +61,7 @@ export const projects: typeof source = {
     offline: "Je bent offline. Om een project op te slaan is verbinding nodig.",
     create: "Project maken",
     saved: "Project opgeslagen",
+    discardDescription: "Wat je hier hebt ingevuld, wordt niet opgeslagen.",
     nameRequired: "Vul een naam in.",
     codeRequired: "Vul een code in.",
     categoryRequired: "Kies een categorie.",
