@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
 const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/server", "/dist/"],
@@ -18,6 +20,10 @@ module.exports = {
       ...shared,
       displayName: "native",
       preset: "jest-expo",
+      // supercluster and kdbush are published as ES modules.
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace("(?!(", "(?!(supercluster|kdbush|"),
+      ),
       testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/device/native/**/*.test.ts"],
     },
   ],

@@ -7,7 +7,7 @@ import type { PushGatewayFactory } from "@/device/push-gateway";
 
 const POLL_INTERVAL_MS = 3000;
 
-type RecordedPush = { title: string; body: string; reportId: string };
+type RecordedPush = { title: string; body: string; reportId: string | null };
 
 /**
  * Shows the pushes that the development server has recorded for this phone as local

@@ -69,13 +69,13 @@ test("opens the push that launched the app for the first subscriber only", () =>
 });
 
 test.each([
-  ["opens a push that names a report", { reportId: "report-1" }, 1],
-  ["ignores a push that names no report", {}, 0],
-])("%s", (_behaviour, data, expectedCallCount) => {
+  ["opens a push that names a report", { reportId: "report-1" }, "report-1"],
+  ["opens a push that names no report", {}, null],
+])("%s", (_behaviour, data, expectedReportId) => {
   const handler = jest.fn();
   gateway.onOpen(handler);
 
   library.addNotificationResponseReceivedListener.mock.lastCall?.[0](createResponse(data));
 
-  expect(handler).toHaveBeenCalledTimes(expectedCallCount);
+  expect(handler).toHaveBeenCalledWith({ reportId: expectedReportId });
 });
