@@ -25,7 +25,7 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
   const creation = useCreateInvitation();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ email: createEmailSchema(t), role: z.enum(RULES.roles) })),
-    defaultValues: { email: "", role: "field" },
+    defaultValues: { email: "", role: "field" as const },
   });
   const email = useController({ control, name: "email" });
   const role = useController({ control, name: "role" });
