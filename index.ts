@@ -1,3 +1,5 @@
+import "@/device/native/intl-polyfills";
+
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 

@@ -34,14 +34,14 @@ const styles = StyleSheet.create({
   summary: {
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: SPACING.section,
+    columnGap: 12,
     marginVertical: -SPACING.list,
     paddingHorizontal: SPACING.screen,
   },
-  count: { flexGrow: 1 },
+  count: { flex: 1 },
   action: {
+    flexShrink: 1,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: "flex-end",

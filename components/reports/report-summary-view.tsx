@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { PriorityLabel } from "@/components/reports/priority-label";
 import { formatReportNumber, useDueLabel } from "@/components/reports/report-labels";
@@ -7,7 +7,7 @@ import { ReportThumbnail } from "@/components/reports/report-thumbnail";
 import { StatusBadge } from "@/components/reports/status-badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/layout";
+import { NARROW_WIDTH, SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo";
 import type { ReportSummary } from "@/domain/report";
 import type { Coordinates } from "@/domain/types";
@@ -28,11 +28,12 @@ export function ReportSummaryView({ report, origin, thumbnailOverlay }: ReportSu
   const t = useTranslation();
   const getProjectName = useProjectNames();
   const { formatDistance } = useFormatters();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const distance = origin ? `${formatDistance(getDistanceM(origin, report))} · ` : "";
   return (
     <View style={styles.summary}>
       <View>
-        <ReportThumbnail report={report} />
+        <ReportThumbnail report={report} size={isNarrow ? 48 : 72} />
         {thumbnailOverlay}
       </View>
       <View style={styles.lines}>

@@ -19,9 +19,11 @@ export function PendingEntryCard({ entry }: { entry: OutboxEntry }) {
   }
 
   if (entry.kind === "photo") return <PhotoProgressCard entry={entry} />;
-  return (
-    <EntryCard entry={entry} description={`${t(`sync.kind.${entry.kind}`)} · ${describeState()}`} />
-  );
+  const subject =
+    entry.kind === "status"
+      ? `${t("common.field.status")}: ${t(`common.status.${entry.payload.to}`)}`
+      : t(`sync.kind.${entry.kind}`);
+  return <EntryCard entry={entry} description={`${subject} · ${describeState()}`} />;
 }
 
 function PhotoProgressCard({ entry }: { entry: OutboxEntry }) {

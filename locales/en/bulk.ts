@@ -3,7 +3,6 @@ export const bulk = {
   selectAll: "Select all",
   selectNone: "Select none",
   selectedCount: "%{count} selected",
-  stopSelecting: "Stop selecting",
   triage: {
     one: "Triage 1 report",
     other: "Triage %{count} reports",

@@ -1,11 +1,10 @@
 import type { bulk as source } from "@/locales/en/bulk";
 
 export const bulk: typeof source = {
-  select: "Selecteren",
-  selectAll: "Alles selecteren",
-  selectNone: "Niets selecteren",
-  selectedCount: "%{count} geselecteerd",
-  stopSelecting: "Stoppen met selecteren",
+  select: "Kiezen",
+  selectAll: "Alles",
+  selectNone: "Niets",
+  selectedCount: "%{count} gekozen",
   triage: {
     one: "1 melding beoordelen",
     other: "%{count} meldingen beoordelen",
