@@ -32,7 +32,9 @@ export function DashboardSections({ dashboard }: { dashboard: Dashboard }) {
       case "project_created":
         return () => openProject({ id: targetId, name: projectName ?? "" });
       case "member_joined":
-        return canViewTeam ? () => navigation.navigate("Team") : undefined;
+        return canViewTeam
+          ? () => navigation.navigate("MemberProfile", { memberId: targetId })
+          : undefined;
       default:
         return () => navigation.navigate("ReportDetail", { reportId: targetId });
     }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CrewMemberRow, type PressedCell } from "@/components/plan/crew-member-row";
 import { DayHeader } from "@/components/plan/day-header";
+import { SyncBanner } from "@/components/sync/sync-banner";
 import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
@@ -18,7 +19,7 @@ import type { IsoDate } from "@/domain/types";
 import { buildCrewRows, type CrewRow, listWeekDays } from "@/domain/week-plan";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useAssignableMembers, useMemberNames, useMembers } from "@/hooks/use-members";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useRefresh } from "@/hooks/use-sync-status";
 import { useTranslation } from "@/hooks/use-translation";
 import { useWorkload } from "@/hooks/use-week-plan";
 
@@ -36,7 +37,7 @@ type CrewGridProps = {
 export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGridProps) {
   const t = useTranslation();
   const { formatDate } = useFormatters();
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const getMemberName = useMemberNames();
   const assignableMembers = useAssignableMembers();
   const members = useMembers();
@@ -65,6 +66,7 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
 
   const listHeader = (
     <View style={styles.listHeader}>
+      <SyncBanner />
       <View style={styles.periodRow}>
         <Text variant="control" tone="textSecondary" style={styles.period}>
           {period} · {t("plan.jobCount", { count: sumBy(rows, "totalCount") })}
