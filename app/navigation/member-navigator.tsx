@@ -9,6 +9,7 @@ import { ProjectDetailScreen } from "@/app/projects/project-detail-screen";
 import { ProjectEditorScreen } from "@/app/projects/project-editor-screen";
 import { ProjectMapScreen } from "@/app/projects/project-map-screen";
 import { ProjectsMapScreen } from "@/app/projects/projects-map-screen";
+import { ReportEditorScreen } from "@/app/reports/report-editor-screen";
 import { ReportListScreen } from "@/app/reports/report-list-screen";
 import { AccountSettingsScreen } from "@/app/settings/account-settings-screen";
 import { OrganisationSettingsScreen } from "@/app/settings/organisation-settings-screen";
@@ -26,6 +27,7 @@ export function MemberNavigator() {
 
       {/* Reports */}
       <Stack.Screen name="ReportList" component={ReportListScreen} />
+      <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
 
       {/* Planning */}
       <Stack.Screen name="WeekPlan" component={WeekPlanScreen} />

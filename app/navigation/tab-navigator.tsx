@@ -8,6 +8,7 @@ import { DashboardScreen } from "@/app/dashboard/dashboard-screen";
 import { MapScreen } from "@/app/map/map-screen";
 import { MoreScreen } from "@/app/more/more-screen";
 import type { TabRoutes } from "@/app/navigation/routes";
+import { useResumeEditor } from "@/app/navigation/use-resume-editor";
 import { usePushNavigation } from "@/app/navigation/use-push-navigation";
 import { ProjectsScreen } from "@/app/projects/projects-screen";
 import { ReportsScreen } from "@/app/reports/reports-screen";
@@ -31,6 +32,7 @@ const TAB_APPEARANCE = {
 export function TabNavigator() {
   const t = useTranslation();
   const { colors } = useTheme();
+  useResumeEditor();
   const insets = useSafeAreaInsets();
   usePushNavigation();
   const canViewDashboard = usePermission("view_dashboard");

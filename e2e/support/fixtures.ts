@@ -19,6 +19,7 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   organisation: async ({}, provide) => provide(await createOrganisation(API_URL)),
 
   openPhone: async ({ browser }, provide) => {
