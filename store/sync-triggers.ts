@@ -31,7 +31,7 @@ export function startSyncTriggers(
 
   const pullChanges = throttle(engine.pullChanges, PULL_INTERVAL_MS);
   const refreshFigures = throttle(
-    () => invalidateKeys(["dashboard", "projects"]),
+    () => invalidateKeys(["dashboard", "projects", "export-count"]),
     FIGURES_REFRESH_INTERVAL_MS,
   );
 

@@ -1,6 +1,8 @@
 import { createStackNavigator } from "@react-navigation/stack";
 
 import { InboxScreen } from "@/app/inbox/inbox-screen";
+import { ExportsScreen } from "@/app/exports/exports-screen";
+import { ImportScreen } from "@/app/imports/import-screen";
 import type { MemberRoutes } from "@/app/navigation/routes";
 import { useStackOptions } from "@/app/navigation/stack-options";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
@@ -43,6 +45,8 @@ export function MemberNavigator() {
       <Stack.Screen name="Inbox" component={InboxScreen} />
 
       {/* Exports and imports */}
+      <Stack.Screen name="Exports" component={ExportsScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
 
       {/* Settings */}
       <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />

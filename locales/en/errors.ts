@@ -33,6 +33,13 @@ export const errors = {
   photo_file_missing: "The photo is no longer on this phone.",
   earlier_transition_failed: "An earlier status change did not go through.",
   status_conflict: "Someone else changed the status first.",
+  export_too_large:
+    "An export holds 5,000 reports at most. Choose a shorter period or one project.",
+  import_too_large: "This file is too large. Split it into files of at most 20,000 rows and 20 MB.",
+  import_unreadable:
+    "Berm cannot read this file. Save it as Excel (.xlsx) or CSV, without a password.",
+  import_malformed_row: "A row in this file has a stray quotation mark.",
+  import_empty: "This file has no rows below its header.",
   project_code_taken: "Another project already has this code.",
   location_sharing_disabled: "Location sharing is switched off.",
 };

@@ -39,6 +39,14 @@ export const errors: typeof source = {
   photo_file_missing: "De foto staat niet meer op deze telefoon.",
   earlier_transition_failed: "Een eerdere statuswijziging is niet doorgevoerd.",
   status_conflict: "Iemand anders heeft de status al gewijzigd.",
+  export_too_large:
+    "In een export passen 5.000 meldingen. Kies een kortere periode of één project.",
+  import_too_large:
+    "Dit bestand is te groot. Splits het in bestanden van maximaal 20.000 rijen en 20 MB.",
+  import_unreadable:
+    "Berm kan dit bestand niet lezen. Sla het op als Excel (.xlsx) of CSV, zonder wachtwoord.",
+  import_malformed_row: "In een rij van dit bestand staat een los aanhalingsteken.",
+  import_empty: "Dit bestand heeft geen rijen onder de kopregel.",
   project_code_taken: "Een ander project heeft deze code al.",
   location_sharing_disabled: "Locatie delen staat uit.",
 };

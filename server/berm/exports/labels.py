@@ -34,7 +34,7 @@ VALUE_LABELS: dict[StrEnum, Label] = {
     Priority.URGENT: Label("Urgent", "Spoed"),
     ReportStatus.NEW: Label("New", "Nieuw"),
     ReportStatus.INSPECTED: Label("Inspected", "Geïnspecteerd"),
-    ReportStatus.PLANNED: Label("Planned", "Gepland"),
+    ReportStatus.PLANNED: Label("Planned", "Ingepland"),
     ReportStatus.IN_PROGRESS: Label("In progress", "In uitvoering"),
     ReportStatus.COMPLETED: Label("Completed", "Gereed"),
     ReportStatus.CLOSED: Label("Closed", "Gesloten"),

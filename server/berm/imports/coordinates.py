@@ -10,7 +10,7 @@ NEARBY_KM = 200
 DISTANT_KM = 1000
 
 # "O" and "Z" are the Dutch east and south.
-DEGREES = re.compile(r"([-+]?\d{0,3}\.?\d+(?:E-\d+)?) ?°? ?([NESWOZ]?)")
+DEGREES = re.compile(r"([-+]?\d{0,3}\.?\d+(?:E[-+]\d\d?)?) ?°? ?([NESWOZ]?)")
 
 
 class Point(NamedTuple):

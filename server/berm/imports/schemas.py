@@ -131,7 +131,7 @@ class PreviewReport(Position):
 
 
 class FileReview(ResponseModel):
-    """A question stays present after its answer. Until then, the likelier answer is assumed."""
+    """A question stays present after its answer. Until then, the answer true is assumed."""
 
     row_count: int
     date_order_question: DateOrderQuestion | None

@@ -29,7 +29,7 @@ SYNONYMS: dict[StrEnum, str] = {
     Priority.URGENT: "critical, emergency, immediate, dringend, kritiek, direct, calamiteit",
     ReportStatus.NEW: "open, submitted, received, reported, to do, gemeld, ontvangen, openstaand",
     ReportStatus.INSPECTED: "assessed, reviewed, triaged, beoordeeld, geschouwd",
-    ReportStatus.PLANNED: "scheduled, assigned, ingepland, toegewezen",
+    ReportStatus.PLANNED: "scheduled, assigned, gepland, toegewezen",
     ReportStatus.IN_PROGRESS: "started, ongoing, bezig, gestart, in behandeling, onderhanden",
     ReportStatus.COMPLETED: "complete, done, fixed, resolved, repaired, finished, afgerond, "
     "klaar, opgelost, hersteld, uitgevoerd, voltooid",
