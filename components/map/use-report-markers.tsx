@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { ClusterMarker } from "@/components/map/cluster-marker";
 import { ReportMarker } from "@/components/map/report-marker";
+import { formatReportNumber } from "@/components/reports/report-labels";
 import type { MapClustering } from "@/device/map";
 import type { ReportCell, ReportMarker as MarkerData, ViewportReports } from "@/domain/report-map";
 import type { Priority } from "@/domain/types";
@@ -43,7 +44,7 @@ export function useReportMarkers({
         key={`${clientId}:${priority}:${isSelected}`}
         coordinates={report}
         accessibilityLabel={t("map.reportLabel", {
-          number: report.number === null ? t("common.draft") : `#${report.number}`,
+          number: formatReportNumber(t, report.number),
           title: report.title,
           priority: t(`common.priority.${priority}`),
         })}
