@@ -1,0 +1,50 @@
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text, type Tone } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { RADII, SPACING } from "@/constants/layout";
+import { createThemedStyles } from "@/hooks/use-theme";
+
+type FactTileProps = {
+  label: string;
+  value: string;
+  tone?: Tone;
+  /** Opens a sheet that changes the value. */
+  onPress?: () => void;
+};
+
+export function FactTile({ label, value, tone, onPress }: FactTileProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      <View style={styles.labelRow}>
+        <Text variant="meta" tone="textSecondary" style={styles.label}>
+          {label}
+        </Text>
+        {onPress && <Icon name="chevron-down" size={16} tone="textSecondary" />}
+      </View>
+      <Text variant="rowTitle" tone={tone}>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  return (
+    <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={styles.tile}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    flex: 1,
+    paddingHorizontal: 12,
+    paddingVertical: SPACING.list,
+    borderRadius: RADII.card,
+    backgroundColor: colors.inset,
+  },
+  labelRow: { flexDirection: "row", alignItems: "center" },
+  label: { flex: 1 },
+}));

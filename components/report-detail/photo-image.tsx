@@ -1,0 +1,41 @@
+import { Image } from "expo-image";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import type { ReportPhoto } from "@/domain/report";
+import { usePhotoSource } from "@/hooks/use-photo-source";
+
+type PhotoImageProps = {
+  photo: ReportPhoto;
+  /** Loads the full image over the thumbnail, which stays as the fallback offline. */
+  isFullSize?: boolean;
+  style: StyleProp<ViewStyle>;
+};
+
+export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps) {
+  const thumbnail = usePhotoSource(photo, "thumbnail");
+  const full = usePhotoSource(isFullSize && !photo.localPath ? photo : null, "full");
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Icon name="image-outline" size={28} tone="textSecondary" />
+      {[thumbnail, full].map(
+        ({ source, onError }, index) =>
+          source && (
+            <Image
+              key={index}
+              source={source}
+              onError={onError}
+              accessibilityLabel=""
+              cachePolicy="memory-disk"
+              allowDownscaling={index === 0}
+              style={StyleSheet.absoluteFill}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+});

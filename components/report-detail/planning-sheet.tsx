@@ -1,0 +1,56 @@
+import { useState } from "react";
+
+import { useReportOptions } from "@/components/reports/use-report-options";
+import { Button } from "@/components/ui/button";
+import { DateField } from "@/components/ui/date-field";
+import { ErrorBanner } from "@/components/ui/error-banner";
+import { SelectField } from "@/components/ui/select-field";
+import { Sheet } from "@/components/ui/sheet";
+import { getDateInZone } from "@/domain/dates";
+import type { Report, ReportFields } from "@/domain/report";
+import type { Transition } from "@/domain/report-access";
+import { useCurrentMember } from "@/hooks/use-current-member";
+import { useReportEdit } from "@/hooks/use-report-edit";
+import { useTranslation } from "@/hooks/use-translation";
+
+type PlanningSheetProps = { report: Report; transition: Transition; onSaved: () => void; onClose: () => void };
+
+export function PlanningSheet({ report, transition, onSaved, onClose }: PlanningSheetProps) {
+  const t = useTranslation();
+  const { timeZone } = useCurrentMember().organisation;
+  const { selectableAssignees } = useReportOptions();
+  const edit = useReportEdit(report.clientId);
+  // Only what the user chose, so that an untouched field cannot overwrite a colleague's edit.
+  const [fields, setFields] = useState<Partial<ReportFields>>({});
+  const { assigneeId, dueDate } = { ...report, ...fields };
+
+  return (
+    <Sheet
+      title={t("detail.sheet.plan.title")}
+      description={t("detail.sheet.plan.description")}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t("detail.sheet.plan.confirm")}
+          isLoading={edit.isPending}
+          onPress={() => edit.mutate({ fields, transitions: [transition] }, { onSuccess: onSaved })}
+        />
+      }
+    >
+      <SelectField
+        label={t("common.field.assigneeId")}
+        options={selectableAssignees}
+        value={assigneeId}
+        onChange={(value) => setFields({ ...fields, assigneeId: value })}
+      />
+      <DateField
+        label={t("common.field.dueDate")}
+        value={dueDate}
+        minimumDate={getDateInZone(report.createdAt, timeZone)}
+        hasShortcuts
+        onChange={(value) => setFields({ ...fields, dueDate: value })}
+      />
+      <ErrorBanner error={edit.error} />
+    </Sheet>
+  );
+}

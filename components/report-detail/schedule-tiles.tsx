@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FactTile } from "@/components/report-detail/fact-tile";
+import { useReportOptions } from "@/components/reports/use-report-options";
+import { DateSheet } from "@/components/ui/date-sheet";
+import { OptionSheet } from "@/components/ui/option-sheet";
+import { SPACING } from "@/constants/layout";
+import { getDateInZone, isOverdue } from "@/domain/dates";
+import type { Report, ReportFields } from "@/domain/report";
+import { canScheduleReport } from "@/domain/report-access";
+import { useCurrentMember } from "@/hooks/use-current-member";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useMemberNames } from "@/hooks/use-members";
+import { useReportEdit } from "@/hooks/use-report-edit";
+import { useToast } from "@/hooks/use-toast";
+import { useToday } from "@/hooks/use-today";
+import { useTranslation } from "@/hooks/use-translation";
+
+/** The assignee and the due date, each changed in two taps by those who may. */
+export function ScheduleTiles({ report }: { report: Report }) {
+  const t = useTranslation();
+  const { user, organisation } = useCurrentMember();
+  const { formatDate } = useFormatters();
+  const getMemberName = useMemberNames();
+  const { selectableAssignees } = useReportOptions();
+  const { showSuccess, showError } = useToast();
+  const today = useToday();
+  const edit = useReportEdit(report.clientId);
+  const [openSheet, setOpenSheet] = useState<"assignee" | "dueDate" | null>(null);
+  const { assigneeId, dueDate } = report;
+  const canSchedule = canScheduleReport(user, report);
+
+  function saveFields(fields: Partial<ReportFields>): void {
+    edit.mutate({ fields }, { onSuccess: () => showSuccess(t("detail.saved")), onError: showError });
+  }
+
+  function formatDueDate(): string {
+    if (!dueDate) return t("common.noDate");
+    if (isOverdue(report, today)) return t("detail.overdue", { date: formatDate(dueDate) });
+    return dueDate === today ? t("common.today") : formatDate(dueDate);
+  }
+
+  return (
+    <View style={styles.row}>
+      <FactTile
+        label={t("common.field.assigneeId")}
+        value={assigneeId ? getMemberName(assigneeId) : t("common.unassigned")}
+        onPress={canSchedule ? () => setOpenSheet("assignee") : undefined}
+      />
+      <FactTile
+        label={t("common.field.dueDate")}
+        value={formatDueDate()}
+        tone={isOverdue(report, today) ? "error" : "text"}
+        onPress={canSchedule ? () => setOpenSheet("dueDate") : undefined}
+      />
+      {openSheet === "assignee" && (
+        <OptionSheet
+          title={t("common.field.assigneeId")}
+          options={selectableAssignees}
+          value={assigneeId}
+          onSelect={(value) => value !== assigneeId && saveFields({ assigneeId: value })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === "dueDate" && (
+        <DateSheet
+          title={t("common.field.dueDate")}
+          value={dueDate}
+          minimumDate={getDateInZone(report.createdAt, organisation.timeZone)}
+          hasShortcuts
+          onChange={(value) => value !== dueDate && saveFields({ dueDate: value })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: "row", gap: SPACING.inline } });
