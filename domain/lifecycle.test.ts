@@ -17,7 +17,10 @@ test.each([
 });
 
 test("the comparison pairs the first before photo with the latest after photo", () => {
-  const photos = (["before", "before", "after", "after"] as const).map((stage, index) => ({ stage, index }));
+  const photos = (["before", "before", "after", "after"] as const).map((stage, index) => ({
+    stage,
+    index,
+  }));
 
   expect(findBeforeAndAfter(photos)?.map((photo) => photo.index)).toEqual([0, 3]);
 });

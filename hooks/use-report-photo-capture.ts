@@ -19,7 +19,10 @@ export function useReportPhotoCapture({ clientId, photos }: Report): ReportPhoto
   const { showError } = useToast();
   // Exists while the picker is open, so it marks the report that a killed app was adding to.
   const openPick = useDraft<PhotoStage>(`photo-pick:${clientId}`);
-  const pickRef = useRef<{ stage: PhotoStage; addedCount: number }>({ stage: "before", addedCount: 0 });
+  const pickRef = useRef<{ stage: PhotoStage; addedCount: number }>({
+    stage: "before",
+    addedCount: 0,
+  });
   const capture = usePhotoCapture(async (photo) => {
     await editReport(clientId, { addedPhotos: [{ ...photo, stage: pickRef.current.stage }] });
     pickRef.current.addedCount += 1;

@@ -14,11 +14,10 @@ export function useTextDraft(draftKey: string): TextDraft {
   const draft = useDraft<string>(draftKey);
   const [text, setText] = useState<string | null>(null);
 
-  const restoreText = useEffectEvent(async () => {
-    const storedText = await draft.load();
-    setText((typedText) => typedText ?? storedText);
-  });
-  useEffect(() => void restoreText(), []);
+  const loadText = useEffectEvent(draft.load);
+  useEffect(() => {
+    void loadText().then((storedText) => setText((typedText) => typedText ?? storedText));
+  }, []);
 
   return {
     draftKey,

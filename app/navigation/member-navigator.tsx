@@ -11,6 +11,7 @@ import { ProjectDetailScreen } from "@/app/projects/project-detail-screen";
 import { ProjectEditorScreen } from "@/app/projects/project-editor-screen";
 import { ProjectMapScreen } from "@/app/projects/project-map-screen";
 import { ProjectsMapScreen } from "@/app/projects/projects-map-screen";
+import { ReportDetailScreen } from "@/app/reports/report-detail-screen";
 import { ReportEditorScreen } from "@/app/reports/report-editor-screen";
 import { ReportListScreen } from "@/app/reports/report-list-screen";
 import { AccountSettingsScreen } from "@/app/settings/account-settings-screen";
@@ -30,6 +31,7 @@ export function MemberNavigator() {
       {/* Reports */}
       <Stack.Screen name="ReportList" component={ReportListScreen} />
       <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
 
       {/* Planning */}
       <Stack.Screen name="WeekPlan" component={WeekPlanScreen} />

@@ -12,7 +12,9 @@ import { useTranslation } from "@/hooks/use-translation";
 export function ReportDetailScreen({ route, navigation }: MemberScreenProps<"ReportDetail">) {
   const t = useTranslation();
   const { params } = route;
-  const { report, error, retry } = useReport("clientId" in params ? params.clientId : params.reportId);
+  const { report, error, retry } = useReport(
+    "clientId" in params ? params.clientId : params.reportId,
+  );
   if (report) return <ReportDetail key={report.clientId} report={report} />;
 
   const isNotFound = hasErrorCode(error, "not_found");

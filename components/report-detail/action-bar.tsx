@@ -20,7 +20,12 @@ export function ActionBar({ flow, commentCount, onAddPhoto, onWriteComment }: Ac
   const styles = useStyles();
   return (
     <View testID="report-actions" style={styles.bar}>
-      <IconButton icon="camera-outline" label={t("detail.photos.add")} onPress={onAddPhoto} style={styles.iconButton} />
+      <IconButton
+        icon="camera-outline"
+        label={t("detail.photos.add")}
+        onPress={onAddPhoto}
+        style={styles.iconButton}
+      />
       {flow.mainTransition ? (
         <>
           <IconButton
@@ -31,7 +36,11 @@ export function ActionBar({ flow, commentCount, onAddPhoto, onWriteComment }: Ac
             onPress={onWriteComment}
             style={styles.iconButton}
           />
-          <TransitionButton transition={flow.mainTransition} onPress={flow.startTransition} style={styles.mainButton} />
+          <TransitionButton
+            transition={flow.mainTransition}
+            onPress={flow.startTransition}
+            style={styles.mainButton}
+          />
         </>
       ) : (
         <Button

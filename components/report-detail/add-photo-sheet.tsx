@@ -10,7 +10,12 @@ import { useCurrentMember } from "@/hooks/use-current-member";
 import type { ReportPhotoCapture } from "@/hooks/use-report-photo-capture";
 import { useTranslation } from "@/hooks/use-translation";
 
-type AddPhotoSheetProps = { report: Report; capture: ReportPhotoCapture; onAdded: (count: number) => void; onClose: () => void };
+type AddPhotoSheetProps = {
+  report: Report;
+  capture: ReportPhotoCapture;
+  onAdded: (count: number) => void;
+  onClose: () => void;
+};
 
 /** Stays open under the picker: iOS cannot present the picker while a modal is being dismissed. */
 export function AddPhotoSheet({ report, capture, onAdded, onClose }: AddPhotoSheetProps) {
@@ -32,8 +37,16 @@ export function AddPhotoSheet({ report, capture, onAdded, onClose }: AddPhotoShe
       {capture.isCapturing && <Skeleton rowCount={1} />}
       {canAdd && !capture.isCapturing && (
         <ListGroup>
-          <ListRow icon="camera-outline" title={t("editor.photos.take")} onPress={() => addPhotos("camera")} />
-          <ListRow icon="images-outline" title={t("editor.photos.choose")} onPress={() => addPhotos("gallery")} />
+          <ListRow
+            icon="camera-outline"
+            title={t("editor.photos.take")}
+            onPress={() => addPhotos("camera")}
+          />
+          <ListRow
+            icon="images-outline"
+            title={t("editor.photos.choose")}
+            onPress={() => addPhotos("gallery")}
+          />
         </ListGroup>
       )}
       <PhotoPermissionSheet capture={capture} />

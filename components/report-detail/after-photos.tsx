@@ -23,14 +23,20 @@ export function AfterPhotos({ report, capture }: AfterPhotosProps) {
   const afterPhotos = report.photos.filter((photo) => photo.stage === "after");
 
   return (
-    <Field label={t("detail.photos.stagePhoto.after")} hint={canAdd ? undefined : t("errors.photo_limit_reached")}>
+    <Field
+      label={t("detail.photos.stagePhoto.after")}
+      hint={canAdd ? undefined : t("errors.photo_limit_reached")}
+    >
       {afterPhotos.length > 0 && (
         <View style={styles.row}>
           {afterPhotos.map((photo, index) => (
             <PhotoTile
               key={photo.clientId}
               photo={photo}
-              accessibilityLabel={t("detail.photos.position", { number: index + 1, total: afterPhotos.length })}
+              accessibilityLabel={t("detail.photos.position", {
+                number: index + 1,
+                total: afterPhotos.length,
+              })}
               onPress={() => setOpenIndex(report.photos.indexOf(photo))}
               style={styles.tile}
             />

@@ -55,8 +55,20 @@ export const useBubbleStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.bubble,
     borderWidth: 1,
   },
-  otherBubble: { borderBottomLeftRadius: 4, borderColor: colors.border, backgroundColor: colors.card },
-  ownBubble: { borderBottomRightRadius: 4, borderColor: colors.primary, backgroundColor: colors.primary },
-  failedBubble: { borderBottomRightRadius: 4, borderColor: colors.error, backgroundColor: colors.card },
+  otherBubble: {
+    borderBottomLeftRadius: 4,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  ownBubble: {
+    borderBottomRightRadius: 4,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  failedBubble: {
+    borderBottomRightRadius: 4,
+    borderColor: colors.error,
+    backgroundColor: colors.card,
+  },
   state: { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: 4 },
 }));

@@ -30,7 +30,12 @@ export function CommentComposer({ reportClientId, onSent, onClose }: CommentComp
     <>
       <ErrorBanner error={edit.error} />
       <View style={styles.row}>
-        <IconButton icon="close" label={t("detail.comments.closeComposer")} onPress={onClose} style={styles.close} />
+        <IconButton
+          icon="close"
+          label={t("detail.comments.closeComposer")}
+          onPress={onClose}
+          style={styles.close}
+        />
         <View style={styles.field}>
           <TextInput
             aria-label={t("detail.comments.label")}

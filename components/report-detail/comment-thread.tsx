@@ -24,7 +24,9 @@ export function CommentThread({ report, onLayout }: { report: Report; onLayout: 
         {t("detail.comments.title")}
       </Text>
       {report.comments.length + failedComments.length === 0 && (
-        <Text tone="textSecondary">{t(canComment ? "detail.comments.empty" : "detail.comments.emptyReadOnly")}</Text>
+        <Text tone="textSecondary">
+          {t(canComment ? "detail.comments.empty" : "detail.comments.emptyReadOnly")}
+        </Text>
       )}
       {report.comments.length > shownCount && (
         <Button

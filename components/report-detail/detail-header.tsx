@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { formatReportNumber } from "@/components/reports/report-labels";
 import { StackHeader } from "@/components/ui/header";
 import { IconButton } from "@/components/ui/icon-button";
 import type { Report } from "@/domain/report";
@@ -15,7 +16,7 @@ export function DetailHeader({ report }: { report: Report }) {
   const isSending = useOutboxState((state) => state.isSending);
   return (
     <StackHeader
-      title={report.number === null ? t("common.draft") : `#${report.number}`}
+      title={formatReportNumber(t, report.number)}
       isBusy={isSending && report.syncState === "pending"}
     >
       {canEditReport(user, report) && (

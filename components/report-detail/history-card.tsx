@@ -21,7 +21,9 @@ export function HistoryCard({ report }: { report: Report }) {
           tint={STATUS_TINTS[event.to]}
           time={event.isPending ? t("common.waitingToSync") : formatInstant(event.at)}
         >
-          <Text variant="control">{t(`detail.history.${event.action}`, { name: getMemberName(event.byUserId) })}</Text>
+          <Text variant="control">
+            {t(`detail.history.${event.action}`, { name: getMemberName(event.byUserId) })}
+          </Text>
           {event.note && (
             <Text selectable variant="detail">
               {event.note}

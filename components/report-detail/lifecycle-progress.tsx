@@ -32,7 +32,11 @@ export function LifecycleProgress({ report }: { report: Report }) {
         {LIFECYCLE_STEPS.map((status, index) => (
           <View
             key={status}
-            style={[styles.step, index < stepNumber && styles.reached, isRejected && index === 0 && styles.rejected]}
+            style={[
+              styles.step,
+              index < stepNumber && styles.reached,
+              isRejected && index === 0 && styles.rejected,
+            ]}
           />
         ))}
       </View>

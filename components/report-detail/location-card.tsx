@@ -38,7 +38,9 @@ export function LocationCard({ report }: { report: Report }) {
         <View style={styles.texts}>
           {summary !== "" && <Text variant="control">{summary}</Text>}
           <Text selectable variant="meta" tone="textSecondary">
-            {[report.lat, report.lng].map((degrees) => degrees.toFixed(COORDINATE_DECIMALS)).join(", ")}
+            {[report.lat, report.lng]
+              .map((degrees) => degrees.toFixed(COORDINATE_DECIMALS))
+              .join(", ")}
           </Text>
         </View>
         <Button
@@ -55,6 +57,11 @@ export function LocationCard({ report }: { report: Report }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: "hidden" },
-  footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingLeft: SPACING.card },
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingLeft: SPACING.card,
+  },
   texts: { flexGrow: 1, paddingVertical: SPACING.inline },
 });

@@ -8,7 +8,12 @@ export function NoteQuote({ note, isWarning }: { note: string; isWarning?: boole
   const { colors } = useTheme();
   const tint = isWarning ? colors.tints.amber : { text: colors.text, background: colors.inset };
   return (
-    <Text selectable variant="detail" color={tint.text} style={[styles.note, { backgroundColor: tint.background }]}>
+    <Text
+      selectable
+      variant="detail"
+      color={tint.text}
+      style={[styles.note, { backgroundColor: tint.background }]}
+    >
       {note}
     </Text>
   );

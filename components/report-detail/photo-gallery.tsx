@@ -40,7 +40,11 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
   if (!photo) return null;
 
   const renderPhoto = (item: ReportPhoto) => (
-    <PhotoImage photo={item} isFullSize style={fitContainer(item.width / item.height, windowSize)} />
+    <PhotoImage
+      photo={item}
+      isFullSize
+      style={fitContainer(item.width / item.height, windowSize)}
+    />
   );
 
   return (
@@ -68,7 +72,11 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
             {t("detail.photos.position", { number: index + 1, total: photos.length })}
           </Text>
           {canRemovePhoto(user, photo) && (
-            <GalleryButton icon="trash-outline" label={t("detail.photos.remove")} onPress={() => setIsRemoving(true)} />
+            <GalleryButton
+              icon="trash-outline"
+              label={t("detail.photos.remove")}
+              onPress={() => setIsRemoving(true)}
+            />
           )}
         </View>
         <View style={[styles.bar, { bottom: 0, paddingBottom: insets.bottom + 12 }]}>

@@ -54,7 +54,9 @@ export function PhotoSection({ report }: { report: Report }) {
               key={photo.clientId}
               photo={photo}
               isFullSize={!comparison && index < FULL_SIZE_COUNT}
-              caption={!comparison && photo.stage === "after" ? t("detail.photos.stage.after") : undefined}
+              caption={
+                !comparison && photo.stage === "after" ? t("detail.photos.stage.after") : undefined
+              }
               accessibilityLabel={t("detail.photos.position", {
                 number: photos.indexOf(photo) + 1,
                 total: photos.length,

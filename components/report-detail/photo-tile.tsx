@@ -49,6 +49,11 @@ export function PhotoTile({ photo, caption, accessibilityLabel, ...props }: Phot
 const useStyles = createThemedStyles((colors) => ({
   tile: { overflow: "hidden", borderRadius: RADII.card, backgroundColor: colors.inset },
   overlay: { position: "absolute", borderRadius: RADII.pill, backgroundColor: INK.background },
-  caption: { left: SPACING.inline, bottom: SPACING.inline, paddingHorizontal: 9, paddingVertical: 3 },
+  caption: {
+    left: SPACING.inline,
+    bottom: SPACING.inline,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+  },
   pending: { top: 6, right: 6, padding: 5 },
 }));

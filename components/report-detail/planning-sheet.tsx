@@ -13,7 +13,12 @@ import { useCurrentMember } from "@/hooks/use-current-member";
 import { useReportEdit } from "@/hooks/use-report-edit";
 import { useTranslation } from "@/hooks/use-translation";
 
-type PlanningSheetProps = { report: Report; transition: Transition; onSaved: () => void; onClose: () => void };
+type PlanningSheetProps = {
+  report: Report;
+  transition: Transition;
+  onSaved: () => void;
+  onClose: () => void;
+};
 
 export function PlanningSheet({ report, transition, onSaved, onClose }: PlanningSheetProps) {
   const t = useTranslation();

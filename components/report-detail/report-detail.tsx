@@ -21,14 +21,14 @@ import { ScrollScreen } from "@/components/ui/screen";
 import type { Report } from "@/domain/report";
 import { usePermission } from "@/hooks/use-current-member";
 import { useReportPhotoCapture } from "@/hooks/use-report-photo-capture";
-import { useSyncStatus } from "@/hooks/use-sync-status";
+import { useRefresh } from "@/hooks/use-sync-status";
 import { useToast } from "@/hooks/use-toast";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function ReportDetail({ report }: { report: Report }) {
   const t = useTranslation();
   const canContribute = usePermission("contribute");
-  const { refresh } = useSyncStatus();
+  const refresh = useRefresh();
   const { showSuccess } = useToast();
   const flow = useTransitionFlow(report);
   const capture = useReportPhotoCapture(report);
@@ -67,7 +67,9 @@ export function ReportDetail({ report }: { report: Report }) {
         <PhotoSection report={report} />
         <ReportHeading report={report} />
         <LifecycleProgress report={report} />
-        {otherTransition && <TransitionButton transition={otherTransition} isCompact onPress={flow.startTransition} />}
+        {otherTransition && (
+          <TransitionButton transition={otherTransition} isCompact onPress={flow.startTransition} />
+        )}
         <ScheduleTiles report={report} />
         <LocationCard report={report} />
         <ReportReferences report={report} />

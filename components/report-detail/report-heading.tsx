@@ -34,5 +34,11 @@ export function ReportHeading({ report }: { report: Report }) {
 
 const styles = StyleSheet.create({
   heading: { gap: 6 },
-  labels: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.inline, rowGap: 4 },
+  labels: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.inline,
+    rowGap: 4,
+  },
 });

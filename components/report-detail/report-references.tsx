@@ -19,11 +19,18 @@ export function ReportReferences({ report: { projectId, reference } }: { report:
           icon="briefcase-outline"
           title={getProjectName(projectId)}
           description={t("common.field.projectId")}
-          onPress={canViewProjects ? () => navigation.navigate("ProjectDetail", { projectId }) : undefined}
+          onPress={
+            canViewProjects ? () => navigation.navigate("ProjectDetail", { projectId }) : undefined
+          }
         />
       )}
       {reference !== null && (
-        <ListRow icon="pricetag-outline" tint="slate" title={reference} description={t("detail.reference")} />
+        <ListRow
+          icon="pricetag-outline"
+          tint="slate"
+          title={reference}
+          description={t("detail.reference")}
+        />
       )}
     </ListGroup>
   );

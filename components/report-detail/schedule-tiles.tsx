@@ -32,7 +32,10 @@ export function ScheduleTiles({ report }: { report: Report }) {
   const canSchedule = canScheduleReport(user, report);
 
   function saveFields(fields: Partial<ReportFields>): void {
-    edit.mutate({ fields }, { onSuccess: () => showSuccess(t("detail.saved")), onError: showError });
+    edit.mutate(
+      { fields },
+      { onSuccess: () => showSuccess(t("detail.saved")), onError: showError },
+    );
   }
 
   function formatDueDate(): string {

@@ -38,9 +38,18 @@ export function SyncNotices({ report }: { report: Report }) {
           onPress={openSyncSheet}
         />
       )}
-      {isDelayed && <Banner icon="cloud-upload-outline" message={t("detail.waitingToSync")} onPress={openSyncSheet} />}
+      {isDelayed && (
+        <Banner
+          icon="cloud-upload-outline"
+          message={t("detail.waitingToSync")}
+          onPress={openSyncSheet}
+        />
+      )}
       {!isOnline && !isDelayed && lastSyncedAt && (
-        <Banner icon="cloud-offline-outline" message={t("common.offlineSince", { time: formatAge(lastSyncedAt) })} />
+        <Banner
+          icon="cloud-offline-outline"
+          message={t("common.offlineSince", { time: formatAge(lastSyncedAt) })}
+        />
       )}
       {conflicts.map((item) => (
         <StatusConflictCard key={item.clientId} item={item} />

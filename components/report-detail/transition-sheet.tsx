@@ -22,7 +22,12 @@ export function TransitionSheet({ report, capture, ...props }: TransitionSheetPr
       return <PlanningSheet {...props} report={report} />;
     case "complete":
       return (
-        <NoteSheet {...props} reportClientId={report.clientId} action={action} isBusy={capture.isCapturing}>
+        <NoteSheet
+          {...props}
+          reportClientId={report.clientId}
+          action={action}
+          isBusy={capture.isCapturing}
+        >
           <AfterPhotos report={report} capture={capture} />
         </NoteSheet>
       );

@@ -39,7 +39,10 @@ export function useTransitionFlow(report: Report): TransitionFlow {
       setSheetTransition(transition);
       return;
     }
-    edit.mutate({ transitions: [transition] }, { onSuccess: () => finishTransition(transition), onError: showError });
+    edit.mutate(
+      { transitions: [transition] },
+      { onSuccess: () => finishTransition(transition), onError: showError },
+    );
   }
 
   return {

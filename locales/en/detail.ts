@@ -44,7 +44,11 @@ export const detail = {
     reopen: "Reopened by %{name}",
   },
   sheet: {
-    plan: { title: "Plan the work", description: "Who does it, and by when? You can also fill this in later.", confirm: "Mark planned" },
+    plan: {
+      title: "Plan the work",
+      description: "Who does it, and by when? You can also fill this in later.",
+      confirm: "Mark planned",
+    },
     complete: {
       title: "Complete the work",
       description: "With a photo of the result, it can be checked without a visit.",
@@ -70,7 +74,11 @@ export const detail = {
       confirm: "Reopen report",
     },
   },
-  note: { required: "Note", optional: "Note (optional)", missing: "Say what still has to be done." },
+  note: {
+    required: "Note",
+    optional: "Note (optional)",
+    missing: "Say what still has to be done.",
+  },
   conflict: {
     title: "Someone else changed the status first",
     description: "Your change to “%{status}” was not saved. Below is the latest.",

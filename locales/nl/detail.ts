@@ -46,7 +46,11 @@ export const detail: typeof source = {
     reopen: "Heropend door %{name}",
   },
   sheet: {
-    plan: { title: "Werk inplannen", description: "Wie doet het, en wanneer moet het af? Je kunt dit ook later invullen.", confirm: "Op de planning zetten" },
+    plan: {
+      title: "Werk inplannen",
+      description: "Wie doet het, en wanneer moet het af? Je kunt dit ook later invullen.",
+      confirm: "Op de planning zetten",
+    },
     complete: {
       title: "Werk gereed melden",
       description: "Met een foto van het resultaat kan het zonder bezoek worden gecontroleerd.",
@@ -55,7 +59,8 @@ export const detail: typeof source = {
     },
     reject: {
       title: "Deze melding afwijzen?",
-      description: "Er wordt geen werk voor ingepland. Alleen een beheerder kan de melding heropenen.",
+      description:
+        "Er wordt geen werk voor ingepland. Alleen een beheerder kan de melding heropenen.",
       placeholder: "Dubbel gemeld, niet ons areaal, geen schade",
       confirm: "Melding afwijzen",
     },
@@ -72,10 +77,15 @@ export const detail: typeof source = {
       confirm: "Melding heropenen",
     },
   },
-  note: { required: "Toelichting", optional: "Toelichting (optioneel)", missing: "Schrijf op wat er nog moet gebeuren." },
+  note: {
+    required: "Toelichting",
+    optional: "Toelichting (optioneel)",
+    missing: "Schrijf op wat er nog moet gebeuren.",
+  },
   conflict: {
     title: "Iemand anders heeft de status al gewijzigd",
-    description: "Je wijziging naar ‘%{status}’ is niet opgeslagen. Hieronder staat de laatste stand.",
+    description:
+      "Je wijziging naar ‘%{status}’ is niet opgeslagen. Hieronder staat de laatste stand.",
     postNote: "Plaats als reactie",
     dismiss: "Begrepen",
   },
