@@ -8,6 +8,7 @@ import type { SyncEngine } from "@/sync/sync-engine";
 
 // One person's bulk triage sends a message per change, and these figures are costly to compute.
 const FIGURES_REFRESH_INTERVAL_MS = 1500;
+const INBOX_REFRESH_INTERVAL_MS = 1500;
 const PULL_INTERVAL_MS = 300;
 
 const QUERY_KEYS_BY_RESOURCE: Record<Exclude<LiveResource, "reports">, string[]> = {
@@ -34,6 +35,10 @@ export function startSyncTriggers(
     () => invalidateKeys(["dashboard", "projects", "export-count"]),
     FIGURES_REFRESH_INTERVAL_MS,
   );
+  const refreshInbox = throttle(
+    () => invalidateKeys(QUERY_KEYS_BY_RESOURCE.inbox),
+    INBOX_REFRESH_INTERVAL_MS,
+  );
 
   const liveClient = createLiveClient(api, {
     onSubscribed() {
@@ -45,6 +50,8 @@ export function startSyncTriggers(
         if (resource === "reports") {
           void pullChanges();
           refreshFigures();
+        } else if (resource === "inbox") {
+          refreshInbox();
         } else {
           // A newer server may announce a resource that this version does not know.
           invalidateKeys(QUERY_KEYS_BY_RESOURCE[resource] ?? []);
@@ -70,5 +77,6 @@ export function startSyncTriggers(
     liveClient.disconnect();
     pullChanges.cancel();
     refreshFigures.cancel();
+    refreshInbox.cancel();
   };
 }

@@ -42,7 +42,7 @@ export function LogoCard() {
         {source ? (
           <Image
             source={source}
-            alt={t("organisation.logo.title")}
+            accessibilityLabel={t("organisation.logo.title")}
             contentFit="contain"
             style={styles.logo}
           />

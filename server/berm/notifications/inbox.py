@@ -1,8 +1,8 @@
 """Reads and updates one member's inbox."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
-from sqlalchemy import func, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.members.models import User
@@ -11,6 +11,7 @@ from berm.notifications.schemas import InboxItemResponse, InboxPageResponse, Mar
 from berm.reports.models import Report
 
 PAGE_SIZE = 50
+RETENTION_PERIOD = timedelta(days=90)
 
 
 async def load_page(session: AsyncSession, user: User, before_id: int | None) -> InboxPageResponse:
@@ -52,3 +53,7 @@ async def mark_read(
     if selection.through_id is not None:
         statement = statement.where(InboxItem.id <= selection.through_id)
     await session.execute(statement.values(read_at=now))
+
+
+async def delete_old_inbox_items(session: AsyncSession, now: datetime) -> None:
+    await session.execute(delete(InboxItem).where(InboxItem.created_at <= now - RETENTION_PERIOD))

@@ -31,5 +31,5 @@ class InboxItem(Base):
     type: Mapped[NotificationType]
     # The start of the comment, or of the note on returned work.
     excerpt: Mapped[str | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
     read_at: Mapped[datetime | None]

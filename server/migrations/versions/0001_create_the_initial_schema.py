@@ -512,6 +512,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_inbox_items")),
     )
+    op.create_index(op.f("ix_inbox_items_created_at"), "inbox_items", ["created_at"], unique=False)
     op.create_index(
         op.f("ix_inbox_items_recipient_id_id"), "inbox_items", ["recipient_id", "id"], unique=False
     )
@@ -661,6 +662,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_inbox_items_report_id"), table_name="inbox_items")
     op.drop_index(op.f("ix_inbox_items_recipient_id_id"), table_name="inbox_items")
+    op.drop_index(op.f("ix_inbox_items_created_at"), table_name="inbox_items")
     op.drop_table("inbox_items")
     op.drop_index(op.f("ix_comments_report_id"), table_name="comments")
     op.drop_table("comments")

@@ -1,8 +1,12 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import select
 
-from berm.notifications.inbox import PAGE_SIZE
+from berm.delivery.cleanup import delete_expired_rows
+from berm.notifications.inbox import PAGE_SIZE, RETENTION_PERIOD
+from berm.notifications.models import InboxItem
 from berm.notifications.service import EXCERPT_MAX_LENGTH
 
 
@@ -143,3 +147,15 @@ async def test_marking_read_spares_other_members(client, actions, admin, worker,
     await client.post("/inbox/read", json={}, headers=admin.headers)
 
     assert await get_unread_count(client, worker) == 1
+
+
+async def test_cleanup_deletes_only_old_items(context, clock, actions, admin, assigned_report):
+    await actions.comment(admin, assigned_report, "Old")
+    cleanup_time = clock() + RETENTION_PERIOD
+    clock.advance(timedelta(minutes=1))
+    await actions.comment(admin, assigned_report, "Recent")
+
+    async with context.create_session.begin() as session:
+        await delete_expired_rows(session, cleanup_time)
+
+        assert (await session.scalars(select(InboxItem.excerpt))).all() == ["Recent"]
