@@ -1,7 +1,10 @@
 import { expect, test } from "@/e2e/support/fixtures";
 import { advanceReport, createReport, listReports } from "@/e2e/support/records";
 
-test("sixty reports are assigned and planned in eight taps", async ({ organisation, openPhone }) => {
+test("sixty reports are assigned and planned in eight taps", async ({
+  organisation,
+  openPhone,
+}) => {
   const planner = await organisation.addMember("planner");
   const worker = await organisation.addMember("field");
   await Promise.all(Array.from({ length: 60 }, () => createReport(planner)));
@@ -21,12 +24,20 @@ test("sixty reports are assigned and planned in eight taps", async ({ organisati
     status: "planned",
     assigneeId: worker.id,
     dueDate: expect.any(String),
-    statusChanges: [expect.objectContaining({ to: "inspected" }), expect.objectContaining({ to: "planned" })],
+    statusChanges: [
+      expect.objectContaining({ to: "inspected" }),
+      expect.objectContaining({ to: "planned" }),
+    ],
   });
-  await expect.poll(() => listReports(planner), { timeout: 60_000 }).toEqual(Array(60).fill(expected));
+  await expect
+    .poll(() => listReports(planner), { timeout: 60_000 })
+    .toEqual(Array(60).fill(expected));
 });
 
-test("a report that the server refuses is listed with the reason", async ({ organisation, openPhone }) => {
+test("a report that the server refuses is listed with the reason", async ({
+  organisation,
+  openPhone,
+}) => {
   const planner = await organisation.addMember("planner");
   await createReport(planner, { title: "Fallen branch" });
   const duplicate = await createReport(planner, { title: "Fallen tree" });
@@ -43,6 +54,8 @@ test("a report that the server refuses is listed with the reason", async ({ orga
   await phone.goOnline();
 
   await page.getByRole("button", { name: /^\d changes? could not be sent/ }).click();
-  await expect(page.getByRole("dialog")).toContainText(/#2 Fallen tree.*Someone else changed the status first/);
+  await expect(page.getByRole("dialog")).toContainText(
+    /#2 Fallen tree.*Someone else changed the status first/,
+  );
   await expect(page.getByRole("dialog")).not.toContainText("Fallen branch");
 });

@@ -66,7 +66,8 @@ test("a search without a match offers to clear it", async ({ organisation, openP
 
 test("sorting by priority puts urgent reports first", async ({ organisation, openPhone }) => {
   const inspector = await organisation.addMember("inspector");
-  for (const priority of ["high", "urgent", "low"] as const) await createReport(inspector, { priority });
+  for (const priority of ["high", "urgent", "low"] as const)
+    await createReport(inspector, { priority });
   const { page } = await openPhone(inspector);
 
   await sortBy(page, "Priority");
@@ -104,11 +105,18 @@ test("a field worker lists only their own work", async ({ organisation, openPhon
   await expect.poll(() => getListedNumbers(page)).toEqual([1]);
 });
 
-test("a field worker's day runs from the next job through overdue, today and later", async ({ organisation, openPhone }) => {
+test("a field worker's day runs from the next job through overdue, today and later", async ({
+  organisation,
+  openPhone,
+}) => {
   const { admin } = organisation;
   const worker = await organisation.addMember("field");
   const createdAt = `${addDaysToDate(today, -5)}T12:00:00Z`;
-  for (const [title, dayOffset] of [["Mow verge", 3], ["Clear gully", 0], ["Fix kerb", -2]] as const) {
+  for (const [title, dayOffset] of [
+    ["Mow verge", 3],
+    ["Clear gully", 0],
+    ["Fix kerb", -2],
+  ] as const) {
     const dueDate = addDaysToDate(today, dayOffset);
     const report = await createReport(admin, { title, createdAt, dueDate, assigneeId: worker.id });
     await advanceReport(admin, report, "planned");
@@ -116,7 +124,13 @@ test("a field worker's day runs from the next job through overdue, today and lat
 
   const { page } = await openPhone(worker);
 
-  await expect(page.getByRole("heading")).toHaveText(["Reports", "Fix kerb", "Overdue", "Today", "Later"]);
+  await expect(page.getByRole("heading")).toHaveText([
+    "Reports",
+    "Fix kerb",
+    "Overdue",
+    "Today",
+    "Later",
+  ]);
 });
 
 test("losing the signal shows a banner", async ({ organisation, openPhone }) => {
