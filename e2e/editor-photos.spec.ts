@@ -65,6 +65,8 @@ test("a cropped photo is uploaded in place of the original", async ({
 
   await dragBy(page, page.getByRole("slider", { name: "Bottom right corner" }), -150, 0);
   await page.getByRole("button", { name: "Apply crop" }).click();
+  await expect(page.getByRole("button", { name: "Apply crop" })).toBeHidden();
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
   await saveReport(editor);
 
   await expect.poll(() => listReports(inspector)).toMatchObject([{ photos: [{ height: 600 }] }]);

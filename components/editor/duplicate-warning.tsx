@@ -84,4 +84,4 @@ export function DuplicateWarning({ form, onAdd }: DuplicateWarningProps) {
   );
 }
 
-const styles = StyleSheet.create({ banner: { borderRadius: 0 } });
+const styles = StyleSheet.create({ banner: { marginTop: 1, borderRadius: 0 } });

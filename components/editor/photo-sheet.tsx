@@ -18,7 +18,6 @@ export type EditorPhoto = PhotoLocation & {
 
 type PhotoSheetProps = { title: string; photo: EditorPhoto; onClose: () => void };
 
-/** Both actions take `photo` out of the editor's list, which closes the sheet. */
 export function PhotoSheet({ title, photo, onClose }: PhotoSheetProps) {
   const t = useTranslation();
   const [isCropping, setIsCropping] = useState(false);
@@ -38,7 +37,10 @@ export function PhotoSheet({ title, photo, onClose }: PhotoSheetProps) {
           label={t("editor.photos.remove")}
           icon="trash-outline"
           variant="secondaryDestructive"
-          onPress={remove}
+          onPress={() => {
+            onClose();
+            remove();
+          }}
         />
       )}
     </>
@@ -50,7 +52,10 @@ export function PhotoSheet({ title, photo, onClose }: PhotoSheetProps) {
       {crop && isCropping && (
         <PhotoCropper
           photo={crop.original}
-          onCrop={crop.replace}
+          onCrop={(croppedPhoto) => {
+            setIsCropping(false);
+            crop.replace(croppedPhoto);
+          }}
           onClose={() => setIsCropping(false)}
         />
       )}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormState } from "react-hook-form";
-import { ActivityIndicator, Keyboard, ScrollView, View } from "react-native";
+import { ActivityIndicator, Keyboard, View } from "react-native";
 
 import { PhotoSheet } from "@/components/editor/photo-sheet";
 import { useEditorPhotos } from "@/components/editor/use-editor-photos";
@@ -26,26 +26,19 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
   const { colors } = useTheme();
   const { errors } = useFormState({ control: form.control, name: "addedPhotos" });
   const { photos, freeSlotCount, addPhotos, capture } = useEditorPhotos(form, storedPhotos);
-  const [openPhotoKey, setOpenPhotoKey] = useState<string | null>(null);
-  const openPhotoIndex = photos.findIndex((photo) => photo.key === openPhotoKey);
-  const openPhoto = photos[openPhotoIndex];
+  const [openPhotoNumber, setOpenPhotoNumber] = useState<number | null>(null);
+  const openPhoto = openPhotoNumber === null ? undefined : photos[openPhotoNumber - 1];
   const canAdd = freeSlotCount > 0 && !capture.isCapturing;
   const counts = { count: photos.length, max: RULES.limits.photosPerReport };
 
-  function openPhotoSheet(key: string): void {
+  function openPhotoSheet(photoNumber: number): void {
     Keyboard.dismiss();
-    setOpenPhotoKey(key);
+    setOpenPhotoNumber(photoNumber);
   }
 
   return (
     <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.stripContent}
-      >
+      <View style={styles.grid}>
         <Touchable
           aria-label={`${t("editor.photos.take")}, ${counts.count}/${counts.max}`}
           disabled={!canAdd}
@@ -72,7 +65,7 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
           <Touchable
             key={photo.key}
             aria-label={t("editor.photos.photo", { number: index + 1 })}
-            onPress={() => openPhotoSheet(photo.key)}
+            onPress={() => openPhotoSheet(index + 1)}
           >
             <PhotoTile photo={photo} size="thumbnail" style={styles.tile} />
           </Touchable>
@@ -82,17 +75,17 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
             <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
           </View>
         )}
-      </ScrollView>
+      </View>
       {errors.addedPhotos && (
         <Text role="alert" variant="control" tone="error">
           {errors.addedPhotos.message}
         </Text>
       )}
-      {openPhoto && (
+      {openPhotoNumber !== null && openPhoto && (
         <PhotoSheet
-          title={t("editor.photos.photo", { number: openPhotoIndex + 1 })}
+          title={t("editor.photos.photo", { number: openPhotoNumber })}
           photo={openPhoto}
-          onClose={() => setOpenPhotoKey(null)}
+          onClose={() => setOpenPhotoNumber(null)}
         />
       )}
       <PhotoPermissionSheet capture={capture} />
@@ -101,8 +94,7 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { marginHorizontal: -SPACING.screen },
-  stripContent: { gap: SPACING.inline, paddingHorizontal: SPACING.screen },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
   tile: { width: TILE_SIZE, height: TILE_SIZE },
   action: {
     minHeight: TILE_SIZE,
