@@ -1,0 +1,76 @@
+import { randomUUID } from "node:crypto";
+
+import axios from "axios";
+
+import { createInMemoryServer } from "@/dev/in-memory-server/server";
+import { createFaultyNetwork } from "@/dev/testing/faulty-network";
+import { createMemoryFiles } from "@/dev/testing/memory-files";
+import { createMemorySqlite } from "@/dev/testing/memory-sqlite";
+import type { DeviceServices } from "@/device/device-services";
+import type { KeyValueStorage } from "@/device/key-value-storage";
+import { createSessionStore, type SessionStore } from "@/store/session.store";
+
+export type SessionFixture = ReturnType<typeof createSessionFixture>;
+
+function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** The real session store on in-memory hardware and the in-memory server. */
+export function createSessionFixture() {
+  const server = createInMemoryServer();
+  const network = createFaultyNetwork(server.adapter);
+  axios.defaults.adapter = network.adapter;
+  const connectivityListeners = new Set<(isOnline: boolean) => void>();
+  const stores: SessionStore[] = [];
+  let isOnline = true;
+
+  const sessionServices: Partial<Record<keyof DeviceServices, unknown>> = {
+    apiUrl: "https://berm.example",
+    sqlite: createMemorySqlite(),
+    files: createMemoryFiles(),
+    secureStorage: createMemoryStorage(),
+    preferences: createMemoryStorage(),
+    system: { createUuid: randomUUID },
+    crashReporter: { recordError: () => undefined },
+    connectivity: {
+      subscribe(listener: (isOnline: boolean) => void) {
+        connectivityListeners.add(listener);
+        listener(isOnline);
+        return () => connectivityListeners.delete(listener);
+      },
+    },
+  };
+  const device = sessionServices as DeviceServices;
+
+  return {
+    server,
+    network,
+    device,
+    /** Starts the app's process. */
+    async launchApp(): Promise<SessionStore> {
+      const store = createSessionStore(device);
+      stores.push(store);
+      await store.getState().restore();
+      return store;
+    },
+    setOnline(shouldBeOnline: boolean): void {
+      isOnline = shouldBeOnline;
+      network.getFault = () => (isOnline ? undefined : "dropped_request");
+      connectivityListeners.forEach((listener) => listener(isOnline));
+    },
+    /** iOS erases everything but the keychain. */
+    reinstallOnIos(): void {
+      device.preferences = createMemoryStorage();
+      device.sqlite = createMemorySqlite();
+    },
+    async stopApps(): Promise<void> {
+      for (const store of stores) await store.getState().signOut();
+    },
+  };
+}
