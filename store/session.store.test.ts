@@ -18,7 +18,7 @@ beforeEach(async () => {
   store = await phone.launchApp();
 });
 
-afterEach(() => phone.stopApps());
+afterEach(() => phone.stopApp());
 
 async function signIn(userId: string): Promise<MemberSession> {
   await store.getState().startSignIn(phone.server.issueTokens(userId));
@@ -27,7 +27,7 @@ async function signIn(userId: string): Promise<MemberSession> {
 
 async function queueReport({ engine }: MemberSession): Promise<void> {
   phone.network.getFault = (request) => (isWrite(request) ? "dropped_request" : undefined);
-  await engine.createReport({ clientId: crypto.randomUUID(), fields: buildFields(), photos: [] });
+  await engine.createReport(buildFields(), []);
 }
 
 function listAcceptedRequests(route: string) {

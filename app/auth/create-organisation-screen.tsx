@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigationState } from "@react-navigation/native";
 import { useController, useForm } from "react-hook-form";
 
-import type { AuthScreenProps } from "@/app/navigation/routes";
 import { CountryField } from "@/components/auth/country-field";
 import { OnboardingActions } from "@/components/auth/onboarding-actions";
 import { OnboardingHeader } from "@/components/auth/onboarding-header";
@@ -17,7 +17,7 @@ import { useDevice } from "@/hooks/use-device";
 import { useCreateOrganisation } from "@/hooks/use-onboarding";
 import { useTranslation } from "@/hooks/use-translation";
 
-export function CreateOrganisationScreen({ navigation }: AuthScreenProps<"CreateOrganisation">) {
+export function CreateOrganisationScreen() {
   const t = useTranslation();
   const { regionCode } = useDevice().system.getLocale();
   const creation = useCreateOrganisation();
@@ -35,7 +35,7 @@ export function CreateOrganisationScreen({ navigation }: AuthScreenProps<"Create
   const submit = handleSubmit((organisation) => creation.mutate(organisation));
 
   const title = t("auth.organisation.create");
-  const isFirstScreen = !navigation.canGoBack();
+  const isFirstScreen = useNavigationState((state) => state.index === 0);
   return (
     <ScrollScreen
       header={isFirstScreen ? <OnboardingHeader title={title} /> : <StackHeader title={title} />}

@@ -27,7 +27,7 @@ export function createSessionFixture() {
   const network = createFaultyNetwork(server.adapter);
   axios.defaults.adapter = network.adapter;
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
-  const stores: SessionStore[] = [];
+  let store: SessionStore | undefined;
   let isOnline = true;
 
   const sessionServices: Partial<Record<keyof DeviceServices, unknown>> = {
@@ -48,14 +48,21 @@ export function createSessionFixture() {
   };
   const device = sessionServices as DeviceServices;
 
+  async function stopApp(): Promise<void> {
+    const signIn = store?.getState().signIn;
+    signIn?.abortController.abort();
+    await signIn?.memberSession?.close();
+  }
+
   return {
+    stopApp,
     server,
     network,
     device,
-    /** Starts the app's process. */
+    /** Starts the app's process, in place of a running one. */
     async launchApp(): Promise<SessionStore> {
-      const store = createSessionStore(device);
-      stores.push(store);
+      await stopApp();
+      store = createSessionStore(device);
       await store.getState().restore();
       return store;
     },
@@ -68,9 +75,6 @@ export function createSessionFixture() {
     reinstallOnIos(): void {
       device.preferences = createMemoryStorage();
       device.sqlite = createMemorySqlite();
-    },
-    async stopApps(): Promise<void> {
-      for (const store of stores) await store.getState().signOut();
     },
   };
 }

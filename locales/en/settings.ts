@@ -14,7 +14,7 @@ export const settings = {
     assignmentsHint: "When a report is assigned to you",
     comments: "Comments",
     commentsHint: "On reports that are assigned to you",
-    denied: "Notifications are off for Berm on this phone. Open settings",
+    denied: "This phone gets no notifications from Berm. Open settings",
   },
   location: {
     group: "Location",

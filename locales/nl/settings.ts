@@ -16,7 +16,7 @@ export const settings: typeof source = {
     assignmentsHint: "Als een melding aan jou wordt toegewezen",
     comments: "Reacties",
     commentsHint: "Op meldingen die aan jou zijn toegewezen",
-    denied: "Notificaties van Berm staan uit op deze telefoon. Open instellingen",
+    denied: "Deze telefoon krijgt geen notificaties van Berm. Open instellingen",
   },
   location: {
     group: "Locatie",
