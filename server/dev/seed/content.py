@@ -43,7 +43,7 @@ PROJECTS = [
         "BRUG-4", "Bridge railings", Category.BRIDGES_VIADUCTS, 60, 150, ProjectStatus.ON_HOLD
     ),
     DemoProject(
-        "LED-ZUID", "LED conversion Zuid", Category.LIGHTING, 200, 140, ProjectStatus.CLOSED
+        "LED-ZUID", "LED conversion Zuid", Category.LIGHTING, 200, 198, ProjectStatus.CLOSED
     ),
 ]
 

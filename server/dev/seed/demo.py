@@ -1,5 +1,6 @@
 """Seeds the demo organisation, dated relative to today."""
 
+import secrets
 from datetime import datetime, timedelta
 from pathlib import Path
 from random import Random
@@ -11,7 +12,9 @@ from berm.access.permissions import Role
 from berm.accounts.models import Account
 from berm.activity.models import ActivityType
 from berm.activity.service import record_activity
-from berm.members.models import User
+from berm.invitations.models import Invitation
+from berm.limits import INVITATION_LIFETIME_DAYS
+from berm.members.models import MemberStatus, User
 from berm.organisations.models import Organisation
 from berm.positions.models import MemberPosition
 from berm.projects.models import Project, ProjectMember
@@ -52,6 +55,7 @@ async def seed_demo_once(session: AsyncSession, media_directory: Path, now: date
     ]
     projects = [await insert_project(session, demo, members, random, now) for demo in PROJECTS]
     add_positions(session, organisation, members, random, now)
+    await insert_invitation(session, members[0], now)
     photos = PhotoSeeder(session, media_directory)
     await ReportSeeder(
         session, organisation, members, projects, photos, random, now
@@ -101,3 +105,27 @@ def add_positions(
                 at=now - timedelta(minutes=random.randint(1, 40)),
             )
         )
+
+
+async def insert_invitation(session: AsyncSession, admin: User, now: datetime) -> None:
+    email = get_demo_email("femke")
+    invitee = User(
+        org_id=admin.org_id,
+        email=email,
+        display_name=email,
+        role=Role.FIELD,
+        status=MemberStatus.INVITED,
+        created_at=now,
+    )
+    session.add(invitee)
+    await session.flush()
+    session.add(
+        Invitation(
+            org_id=admin.org_id,
+            user_id=invitee.id,
+            # No link matches this hash; Resend prints one that works.
+            token_hash=secrets.token_hex(32),
+            invited_by=admin.id,
+            expires_at=now + timedelta(days=INVITATION_LIFETIME_DAYS),
+        )
+    )

@@ -1,35 +1,40 @@
-from dataclasses import dataclass
+import shutil
+from dataclasses import dataclass, field, replace
 from datetime import timedelta
-from functools import cache
 from pathlib import Path
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from berm.media.storage import generate_storage_path
 from berm.members.models import User
-from berm.photos.files import store_photo_files
+from berm.photos.files import (
+    PHOTO_DIRECTORY_NAME,
+    StoredPhoto,
+    get_thumbnail_path,
+    store_photo_files,
+)
 from berm.reports.enums import PhotoStage
 from berm.reports.models import Photo, Report
 from dev.seed.scenes import Scene, render_photo
 
 VARIANTS_PER_SCENE = 4
 
-render_cached_photo = cache(render_photo)
+Drawing = tuple[Scene, PhotoStage, int]
 
 
 @dataclass
 class PhotoSeeder:
     session: AsyncSession
     media_directory: Path
+    originals: dict[Drawing, StoredPhoto] = field(default_factory=dict)
 
-    def add(
+    def add_photos(
         self, report: Report, author: User, scene: Scene, stage: PhotoStage, count: int
     ) -> None:
         for index in range(count):
-            content = render_cached_photo(
-                scene, stage, (report.number + index) % VARIANTS_PER_SCENE
-            )
-            stored = store_photo_files(self.media_directory, report.org_id, content)
+            variant = (report.number + index) % VARIANTS_PER_SCENE
+            stored = self.store_drawing(report.org_id, (scene, stage, variant))
             self.session.add(
                 Photo(
                     org_id=report.org_id,
@@ -43,3 +48,18 @@ class PhotoSeeder:
                     taken_at=report.updated_at + timedelta(seconds=index),
                 )
             )
+
+    def store_drawing(self, org_id: UUID, drawing: Drawing) -> StoredPhoto:
+        """Render each drawing once; repeats are copies, as removing a photo deletes its files."""
+        original = self.originals.get(drawing)
+        if original is None:
+            stored = store_photo_files(self.media_directory, org_id, render_photo(*drawing))
+            self.originals[drawing] = stored
+            return stored
+        copy_path = generate_storage_path(org_id, PHOTO_DIRECTORY_NAME)
+        self.copy_file(original.storage_path, copy_path)
+        self.copy_file(get_thumbnail_path(original.storage_path), get_thumbnail_path(copy_path))
+        return replace(original, storage_path=copy_path)
+
+    def copy_file(self, source_path: str, target_path: str) -> None:
+        shutil.copyfile(self.media_directory / source_path, self.media_directory / target_path)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -50,21 +50,25 @@ class ReportSeeder:
         for work, age in zip(work_types, sorted(ages_in_days, reverse=True), strict=True):
             report = await self.insert_report(work, self.now - timedelta(days=age))
             self.add_history(report, work)
+            report.project_id = self.choose_project_id(report)
         # The inbox is ordered by id, which follows the order of insertion.
         self.session.add_all(sorted(self.inbox_items, key=lambda item: item.created_at))
 
     def choose_member(self, *roles: Role) -> User:
         return self.random.choice([member for member in self.members if member.role in roles])
 
+    def choose_project_id(self, report: Report) -> UUID | None:
+        for project in self.projects:
+            is_open = project.status is not ProjectStatus.CLOSED
+            can_hold_report = is_open or report.status is ReportStatus.CLOSED
+            if project.category == report.category and can_hold_report:
+                return project.id if self.random.random() < 0.85 else None
+        return None
+
     async def insert_report(self, work: WorkType, created_at: datetime) -> Report:
         random = self.random
         author = self.choose_member(Role.INSPECTOR, Role.FIELD)
         defect, description = random.choice(list(work.defects.items()))
-        project_ids = [
-            project.id
-            for project in self.projects
-            if project.category == work.category and project.status is not ProjectStatus.CLOSED
-        ]
         report = Report(
             org_id=self.organisation.id,
             client_id=uuid4(),
@@ -73,7 +77,6 @@ class ReportSeeder:
             title=f"{defect} {random.choice(LANDMARKS)}",
             description=description,
             category=work.category,
-            project_id=project_ids[0] if project_ids and random.random() < 0.85 else None,
             priority=random.choices(list(PRIORITY_WEIGHTS), list(PRIORITY_WEIGHTS.values()))[0],
             lat=round(random.gauss(work.centre[0], 0.006), 6),
             lng=round(random.gauss(work.centre[1], 0.011), 6),
@@ -85,7 +88,7 @@ class ReportSeeder:
         self.session.add(report)
         await self.session.flush()
         record_activity(self.session, author, ActivityType.REPORT_CREATED, report.id, created_at)
-        self.photos.add(report, author, work.scene, PhotoStage.BEFORE, random.randint(1, 2))
+        self.photos.add_photos(report, author, work.scene, PhotoStage.BEFORE, random.randint(1, 2))
         if report.priority is Priority.URGENT:
             for role in (Role.ADMIN, Role.MANAGER):
                 self.notify(
@@ -113,7 +116,7 @@ class ReportSeeder:
                 self.schedule(report, actor, assignee)
             if is_completion:
                 report.completed_at = at
-                self.photos.add(report, actor, work.scene, PhotoStage.AFTER, 1)
+                self.photos.add_photos(report, actor, work.scene, PhotoStage.AFTER, 1)
 
     def change_status(
         self, report: Report, actor: User, status: ReportStatus, note: str | None
