@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { PhotoCropper } from "@/components/photos/photo-cropper";
-import { PhotoTile } from "@/components/photos/photo-tile";
+import { PhotoImage } from "@/components/photos/photo-image";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import type { LocalPhoto, PhotoLocation } from "@/domain/report";
@@ -48,7 +48,7 @@ export function PhotoSheet({ title, photo, onClose }: PhotoSheetProps) {
 
   return (
     <Sheet title={title} onClose={onClose} footer={actions}>
-      <PhotoTile photo={photo} size="full" style={styles.photo} />
+      <PhotoImage photo={photo} isFullSize contentFit="contain" style={styles.photo} />
       {crop && isCropping && (
         <PhotoCropper
           photo={crop.original}

@@ -4,8 +4,8 @@ import { ActivityIndicator, Keyboard, View } from "react-native";
 
 import { PhotoSheet } from "@/components/editor/photo-sheet";
 import { useEditorPhotos } from "@/components/editor/use-editor-photos";
+import { PhotoImage } from "@/components/photos/photo-image";
 import { PhotoPermissionSheet } from "@/components/photos/photo-permission-sheet";
-import { PhotoTile } from "@/components/photos/photo-tile";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -67,7 +67,7 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
             aria-label={t("editor.photos.photo", { number: index + 1 })}
             onPress={() => openPhotoSheet(index + 1)}
           >
-            <PhotoTile photo={photo} size="thumbnail" style={styles.tile} />
+            <PhotoImage photo={photo} style={styles.tile} />
           </Touchable>
         ))}
         {capture.isCapturing && (
@@ -95,7 +95,12 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
-  tile: { width: TILE_SIZE, height: TILE_SIZE },
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    borderRadius: RADII.button,
+    backgroundColor: colors.inset,
+  },
   action: {
     minHeight: TILE_SIZE,
     alignItems: "center",

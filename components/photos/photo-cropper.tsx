@@ -3,7 +3,7 @@ import { Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { CropFrame } from "@/components/photos/crop-frame";
-import { PhotoTile } from "@/components/photos/photo-tile";
+import { PhotoImage } from "@/components/photos/photo-image";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { StackHeader } from "@/components/ui/header";
@@ -50,9 +50,9 @@ export function PhotoCropper({ photo, onCrop, onClose }: PhotoCropperProps) {
           <View onLayout={(event) => setStageSize(event.nativeEvent.layout)} style={styles.stage}>
             {scale > 0 && (
               <CropFrame size={size} area={area} onChange={setArea}>
-                <PhotoTile
+                <PhotoImage
                   photo={{ id: null, localPath: photo.path }}
-                  size="full"
+
                   style={styles.photo}
                 />
               </CropFrame>
@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: INK.background,
   },
-  photo: { flex: 1, borderRadius: 0 },
+  photo: { flex: 1 },
   hint: { textAlign: "center" },
 });

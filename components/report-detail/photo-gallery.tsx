@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
 import { GalleryButton } from "@/components/report-detail/gallery-button";
-import { PhotoImage } from "@/components/report-detail/photo-image";
+import { PhotoImage } from "@/components/photos/photo-image";
 import { PhotoRemovalSheet } from "@/components/report-detail/photo-removal-sheet";
 import { Text } from "@/components/ui/text";
 import { INK } from "@/constants/colors";

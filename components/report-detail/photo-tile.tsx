@@ -1,6 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
-import { PhotoImage } from "@/components/report-detail/photo-image";
+import { PhotoImage } from "@/components/photos/photo-image";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";

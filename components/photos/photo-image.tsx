@@ -2,17 +2,18 @@ import { Image } from "expo-image";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import type { ReportPhoto } from "@/domain/report";
+import type { PhotoLocation } from "@/domain/report";
 import { usePhotoSource } from "@/hooks/use-photo-source";
 
 type PhotoImageProps = {
-  photo: ReportPhoto;
+  photo: PhotoLocation;
   /** Loads the full image over the thumbnail, which stays as the fallback offline. */
   isFullSize?: boolean;
+  contentFit?: "cover" | "contain";
   style: StyleProp<ViewStyle>;
 };
 
-export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps) {
+export function PhotoImage({ photo, isFullSize, contentFit, style }: PhotoImageProps) {
   const thumbnail = usePhotoSource(photo, "thumbnail");
   const full = usePhotoSource(isFullSize && !photo.localPath ? photo : null, "full");
   return (
@@ -25,6 +26,7 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps) {
               key={index}
               source={source}
               onError={onError}
+              contentFit={contentFit}
               accessibilityLabel=""
               cachePolicy="memory-disk"
               allowDownscaling={index === 0}
