@@ -5,7 +5,7 @@ import type { MapCluster, MapMarkerProps } from "@/device/map";
 import { getRegionAround } from "@/domain/map-region";
 import { RULES } from "@/generated/rules";
 
-export const CLUSTER_RADIUS_DP = 52;
+export const CLUSTER_RADIUS_DP = 76;
 /** Closer in, markers are drawn separately. */
 export const CLUSTER_MAX_ZOOM = 17;
 

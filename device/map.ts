@@ -18,6 +18,8 @@ export type MapMarkerProps = {
   accessibilityLabel: string;
   /** Markers with a priority are clustered when the map has `clustering`; others never are. */
   clusterPriority?: Priority;
+  /** The height of `children`, to stand them on the coordinates instead of centring them. */
+  standingHeight?: number;
   zIndex?: number;
   onPress?: () => void;
   /** Makes the marker draggable. */

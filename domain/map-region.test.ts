@@ -6,7 +6,7 @@ test("centres a region on its points and adds a margin", () => {
     { lat: 53, lng: 6 },
   ]);
 
-  expect(region).toEqual({ lat: 52.5, lng: 5, latDelta: 1.5, lngDelta: 3 });
+  expect(region).toEqual({ lat: 52.5, lng: 5, latDelta: 1.5, lngDelta: 2.5 });
 });
 
 test("gives a single point the minimum span", () => {

@@ -7,7 +7,9 @@ export type MapRegion = Coordinates & { latDelta: number; lngDelta: number };
 /** Spans in degrees: about 50 m, 450 m and 13 km from north to south. */
 export const MAP_SPANS = { closest: 0.00045, street: 0.004, town: 0.12 } as const;
 
-const MARGIN_FACTOR = 1.5;
+// The buttons of a map lie along its top and bottom edges.
+const LAT_MARGIN_FACTOR = 1.5;
+const LNG_MARGIN_FACTOR = 1.25;
 
 export function getRegionAt({ lat, lng }: Coordinates, span: number = MAP_SPANS.street): MapRegion {
   return { lat, lng, latDelta: span, lngDelta: span };
@@ -28,8 +30,8 @@ export function getRegionAround(
   return {
     lat,
     lng: (west + east) / 2,
-    latDelta: Math.min(maxLatDelta, Math.max(minimumSpan, (north - south) * MARGIN_FACTOR)),
-    lngDelta: Math.min(360, Math.max(minimumSpan, (east - west) * MARGIN_FACTOR)),
+    latDelta: Math.min(maxLatDelta, Math.max(minimumSpan, (north - south) * LAT_MARGIN_FACTOR)),
+    lngDelta: Math.min(360, Math.max(minimumSpan, (east - west) * LNG_MARGIN_FACTOR)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MapNotice } from "@/app/map/map-notice";
@@ -50,8 +50,12 @@ export function MapScreen() {
       <ReportsMap ref={mapRef} filter={filter} accessory={sharingChip}>
         {teamMarkers}
       </ReportsMap>
-      <View style={[styles.overlay, { top: insets.top + 12 }]}>
-        <View style={styles.chips}>
+      <View style={[styles.overlay, { top: insets.top }]}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
           <Chip
             icon="options-outline"
             label={
@@ -78,7 +82,7 @@ export function MapScreen() {
               style={styles.chip}
             />
           )}
-        </View>
+        </ScrollView>
         <MapNotice filter={filter} onClearFilter={() => setFilter({})} />
       </View>
       {openSheet === "filter" && (
@@ -102,19 +106,7 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  overlay: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    gap: SPACING.inline,
-    pointerEvents: "box-none",
-  },
-  chips: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACING.inline,
-    paddingHorizontal: 12,
-    pointerEvents: "box-none",
-  },
+  overlay: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+  chips: { gap: SPACING.inline, padding: 12, paddingBottom: SPACING.section },
   chip: { flexShrink: 1, paddingHorizontal: 11, boxShadow: FLOATING_SHADOW },
 });

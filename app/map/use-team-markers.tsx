@@ -1,7 +1,7 @@
 import { differenceInHours, differenceInMinutes } from "date-fns";
 import type { ReactElement } from "react";
 
-import { TeamMarker } from "@/components/map/team-marker";
+import { TEAM_MARKER_HEIGHT, TeamMarker } from "@/components/map/team-marker";
 import type { IsoInstant } from "@/domain/types";
 import { useDevice } from "@/hooks/use-device";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -9,8 +9,8 @@ import { useNow } from "@/hooks/use-now";
 import type { TeamPosition } from "@/hooks/use-positions";
 import { useTranslation } from "@/hooks/use-translation";
 
-/** Below the reports, so that a colleague at a job does not hide that job. */
-const TEAM_Z_INDEX = -1;
+/** Above the reports, except the selected one. */
+const TEAM_Z_INDEX = 5;
 
 export function useTeamMarkers(
   positions: TeamPosition[],
@@ -36,6 +36,7 @@ export function useTeamMarkers(
         key={`${userId}:${name}:${age}`}
         coordinates={position}
         accessibilityLabel={t("map.team.markerLabel", { name, age: formatAge(at) })}
+        standingHeight={TEAM_MARKER_HEIGHT}
         zIndex={TEAM_Z_INDEX}
         onPress={() => onPress(position)}
       >

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
@@ -70,6 +71,8 @@ function MountedMap({
   const { organisation } = useCurrentMember();
   const { colorScheme } = useTheme();
   const isLocationPermitted = useLocationPermission() === "granted";
+  // The location dot keeps the GPS running, also on a screen that is hidden.
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapHandle>(null);
   const [initialRegion] = useState(
     extent ? getRegionOfBounds(extent) : getOrganisationRegion(organisation),
@@ -119,7 +122,7 @@ function MountedMap({
         initialRegion={initialRegion}
         colorScheme={colorScheme}
         isInteractive={isInteractive}
-        showsUserLocation={isInteractive && isLocationPermitted}
+        showsUserLocation={isInteractive && isFocused && isLocationPermitted}
         clustering={clustering}
         onRegionChange={setRegion}
         onPress={() => setSelection(null)}

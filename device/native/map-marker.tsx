@@ -3,15 +3,21 @@ import { Marker as NativeMarker } from "react-native-maps";
 import type { MapMarkerProps } from "@/device/map";
 import { fromLatLng, toLatLng } from "@/device/native/map-coordinates";
 
-const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
-
 // `tracksViewChanges` keeps its default: Android stops redrawing by itself once the layout has
 // settled, whereas `false` can capture the bitmap before the icon font has been drawn.
-export function Marker({ coordinates, onPress, onDragEnd, ...props }: MapMarkerProps) {
+export function Marker({
+  coordinates,
+  onPress,
+  onDragEnd,
+  standingHeight = 0,
+  ...props
+}: MapMarkerProps) {
   return (
     <NativeMarker
       coordinate={toLatLng(coordinates)}
-      anchor={CENTRE_ANCHOR}
+      // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+      anchor={{ x: 0.5, y: standingHeight > 0 ? 1 : 0.5 }}
+      centerOffset={{ x: 0, y: -standingHeight / 2 }}
       zIndex={props.zIndex}
       accessible
       accessibilityRole={onPress ? "button" : "image"}

@@ -26,11 +26,11 @@ export const map = {
     notShared: "Position not shared",
     on: "You share your position while Berm is open.",
     off: "You do not share your position. Turn it on in your account.",
-    blocked: "Your position is not shared, because Berm may not use your location.",
+    blocked: "Your position is not shared, because location access is off.",
   },
   location: {
     denied: {
-      title: "Berm may not use your location",
+      title: "Location access is off",
       description:
         "Allow location in your phone's settings to see where you are. The map works without it.",
     },

@@ -3,7 +3,7 @@ import type { CSSProperties } from "react";
 import type { Camera, Size } from "@/dev/stand-ins/map/camera";
 import { getZoom } from "@/dev/stand-ins/map/camera";
 
-const TILE_SIZE = 512;
+const TILE_SIZE = 400;
 const PALETTES = {
   light: { land: "#EEF1EA", park: "#D5E8CF", water: "#BBDAF0", street: "#FFFFFF", road: "#FADD9B" },
   dark: { land: "#17202E", park: "#16302A", water: "#12304D", street: "#2A364A", road: "#5C4A26" },

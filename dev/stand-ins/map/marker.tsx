@@ -30,7 +30,7 @@ export function Marker(props: MapMarkerProps) {
         width: "max-content",
         left: `calc(50% + ${position.x + drag.offset.x}px)`,
         top: `calc(50% + ${position.y + drag.offset.y}px)`,
-        transform: "translate(-50%, -50%)",
+        transform: `translate(-50%, ${props.standingHeight ? "-100%" : "-50%"})`,
         zIndex: props.zIndex,
         cursor: "pointer",
       }}

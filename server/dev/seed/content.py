@@ -65,7 +65,7 @@ WORK_TYPES = [
         Category.ROAD_MAINTENANCE,
         44,
         scenes.draw_pothole,
-        (52.060, 5.200),
+        (52.042, 5.168),
         {
             "Deep pothole": "About 40 cm wide and 8 cm deep. Cones placed.",
             "Cracked asphalt": "Cracks over some 6 m in the wheel track. Water gets in.",
@@ -78,7 +78,7 @@ WORK_TYPES = [
         Category.SEWERAGE,
         30,
         scenes.draw_gully,
-        (52.083, 5.140),
+        (52.112, 5.160),
         {
             "Blocked gully": "Full of sand and leaves. The road floods after every shower.",
             "Sunken gully": "The frame sits 5 cm below the road. The connection may be broken.",
@@ -90,7 +90,7 @@ WORK_TYPES = [
         Category.PAVEMENTS,
         24,
         scenes.draw_pavers,
-        (52.090, 5.121),
+        (52.092, 5.132),
         {
             "Loose pavers": "About 2 m² rocks underfoot. A trip hazard.",
             "Missing pavers": "Four bricks are gone and the sand bed is washing out.",
@@ -102,7 +102,7 @@ WORK_TYPES = [
         Category.WATER_MANAGEMENT,
         20,
         scenes.draw_culvert,
-        (52.072, 5.165),
+        (52.068, 5.170),
         {
             "Culvert blocked": "Reeds and branches at the inlet. The level upstream is 20 cm up.",
             "Ditch overgrown": "Hardly any flow over about 30 m. Needs the mowing bucket.",
@@ -114,7 +114,7 @@ WORK_TYPES = [
         Category.LIGHTING,
         13,
         scenes.draw_lamp_post,
-        (52.066, 5.125),
+        (52.048, 5.135),
         {
             "Lamp post leaning": "Probably hit by a van. The service door is still shut.",
             "Street light out": "Dark for three nights. The neighbouring lights work.",
@@ -125,7 +125,7 @@ WORK_TYPES = [
         Category.LANDSCAPING,
         9,
         scenes.draw_verge,
-        (52.070, 5.150),
+        (52.068, 5.140),
         {
             "Fallen branch": "Blocks half of the cycle path. Needs a chainsaw.",
             "Storm damage": "A poplar lost a limb, and another hangs loose.",
@@ -136,7 +136,7 @@ WORK_TYPES = [
         Category.BRIDGES_VIADUCTS,
         6,
         scenes.draw_bridge,
-        (52.078, 5.135),
+        (52.090, 5.165),
         {
             "Bridge railing bent": "Collision damage over 2 m. Fenced off for now.",
             "Railing post loose": "Two of its four anchors have rusted through.",
@@ -147,7 +147,7 @@ WORK_TYPES = [
         Category.CIVIL_STRUCTURES,
         4,
         scenes.draw_quay_wall,
-        (52.085, 5.125),
+        (52.110, 5.135),
         {
             "Crack in quay wall": "About 6 mm wide, from the coping to the waterline.",
             "Retaining wall leaks": "Sand washes out through the joint.",
