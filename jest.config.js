@@ -13,7 +13,14 @@ module.exports = {
       displayName: "logic",
       testEnvironment: "node",
       testMatch: ["<rootDir>/**/*.test.ts"],
-      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/native/"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/native/", "<rootDir>/e2e/"],
+    },
+    // The sync engine against the real server, which needs PostgreSQL.
+    {
+      ...shared,
+      displayName: "integration",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/e2e/**/*.test.ts"],
     },
     // Screens and native adapters.
     {

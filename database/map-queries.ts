@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 
 import { buildCondition, type FilterContext } from "@/database/filter-sql";
+import { getCoveringGrid } from "@/database/spatial-grid";
 import { joinFragments, type SqlFragment } from "@/database/sql";
 import {
   getPriorityOfRank,
@@ -12,38 +13,67 @@ import {
 import type { SqliteConnection } from "@/device/sqlite";
 import { type Bounds, getCircleBounds, getDistanceM } from "@/domain/geo";
 import type { ReportFilter } from "@/domain/report-filter";
-import type { NearbyReport, ReportMarker, ViewportReports } from "@/domain/report-map";
+import type { NearbyReport, ReportCell, ReportMarker, ViewportReports } from "@/domain/report-map";
 import type { Category, Coordinates } from "@/domain/types";
 import { RULES } from "@/generated/rules";
 
 export const MAX_MARKER_COUNT = 500;
 export const DUPLICATE_RADIUS_M = 50;
-const MAX_GRID_ROWS = 12;
-const MAX_GRID_COLUMNS = 8;
 
-function matchBounds({ south, north, west, east }: Bounds): SqlFragment {
-  const lngOperator = west <= east ? "AND" : "OR";
+/** The grid's cells as a table, and the condition for a matching report in one such cell. */
+type SpatialQuery = { cells: SqlFragment; condition: SqlFragment };
+
+function buildSpatialQuery(
+  context: FilterContext,
+  filter: ReportFilter,
+  bounds: Bounds,
+): SpatialQuery {
+  const { south, north, west, east } = bounds;
+  const { firstKeys, keyCount } = getCoveringGrid(bounds);
+  const isInView = {
+    sql: `position_key >= first_key AND position_key < first_key + ?
+      AND lat BETWEEN ? AND ? AND (lng >= ? ${west <= east ? "AND" : "OR"} lng <= ?)`,
+    parameters: [keyCount, south, north, west, east],
+  };
   return {
-    sql: `lat BETWEEN ? AND ? AND (lng >= ? ${lngOperator} lng <= ?)`,
-    parameters: [south, north, west, east],
+    cells: {
+      sql: "(SELECT value AS first_key FROM json_each(?))",
+      parameters: [JSON.stringify(firstKeys)],
+    },
+    condition: joinFragments([isInView, buildCondition(filter, context)], "AND"),
   };
 }
 
-/** A power of two, so that the grid stays in place while the map pans. */
-function getCellSize(spanDegrees: number, maxCellCount: number): number {
-  return 2 ** Math.ceil(Math.log2(spanDegrees / maxCellCount));
+function selectRows<Row>(
+  connection: SqliteConnection,
+  columns: string,
+  { cells, condition }: SpatialQuery,
+): Promise<Row[]> {
+  // CROSS JOIN keeps the cells as the outer loop.
+  return connection.selectAll<Row>(
+    `SELECT ${columns} FROM ${cells.sql} CROSS JOIN summaries WHERE ${condition.sql}`,
+    [...cells.parameters, ...condition.parameters],
+  );
 }
 
-async function selectMarkers(
+async function selectCells(
   connection: SqliteConnection,
-  condition: SqlFragment,
-): Promise<ReportMarker[]> {
-  const rows = await connection.selectAll<Omit<ReportMarker, "priority"> & { rank: number }>(
-    `SELECT client_id AS clientId, number, title, priority_rank AS rank, lat, lng
-     FROM summaries WHERE ${condition.sql} LIMIT ?`,
-    [...condition.parameters, MAX_MARKER_COUNT + 1],
+  { cells, condition }: SpatialQuery,
+): Promise<ReportCell[]> {
+  // A subquery per cell, because GROUP BY would sort every report in view.
+  const rows = await connection.selectAll<{ first_key: number; totals: string }>(
+    `SELECT first_key, (
+       SELECT json_array(count(*), max(priority_rank), avg(lat), avg(lng))
+       FROM summaries WHERE ${condition.sql}
+     ) AS totals FROM ${cells.sql}`,
+    [...condition.parameters, ...cells.parameters],
   );
-  return rows.map(({ rank, ...marker }) => ({ ...marker, priority: getPriorityOfRank(rank) }));
+  return rows.flatMap((row) => {
+    const [reportCount, rank, lat, lng]: [number, number, number, number] = JSON.parse(row.totals);
+    if (reportCount === 0) return [];
+    const highestPriority = getPriorityOfRank(rank);
+    return { key: String(row.first_key), reportCount, highestPriority, lat, lng };
+  });
 }
 
 export async function selectViewportReports(
@@ -52,27 +82,18 @@ export async function selectViewportReports(
   filter: ReportFilter,
   bounds: Bounds,
 ): Promise<ViewportReports> {
-  const condition = joinFragments([matchBounds(bounds), buildCondition(filter, context)], "AND");
-  const markers = await selectMarkers(connection, condition);
-  if (markers.length <= MAX_MARKER_COUNT) return { markers, cells: [], totalCount: markers.length };
+  const query = buildSpatialQuery(context, filter, bounds);
+  const cells = await selectCells(connection, query);
+  const totalCount = sumBy(cells, (cell) => cell.reportCount);
+  if (totalCount > MAX_MARKER_COUNT) return { markers: [], cells, totalCount };
 
-  const lngSpan = bounds.east - bounds.west + (bounds.west > bounds.east ? 360 : 0);
-  const cellHeight = getCellSize(bounds.north - bounds.south, MAX_GRID_ROWS);
-  const cellWidth = getCellSize(lngSpan, MAX_GRID_COLUMNS);
-  const rows = await connection.selectAll<
-    Coordinates & { row: number; col: number; reportCount: number; rank: number }
-  >(
-    `SELECT CAST((lat + 90) / ? AS INTEGER) AS row, CAST((lng + 180) / ? AS INTEGER) AS col,
-       count(*) AS reportCount, max(priority_rank) AS rank, avg(lat) AS lat, avg(lng) AS lng
-     FROM summaries WHERE ${condition.sql} GROUP BY 1, 2`,
-    [cellHeight, cellWidth, ...condition.parameters],
+  const rows = await selectRows<Omit<ReportMarker, "priority"> & { rank: number }>(
+    connection,
+    "client_id AS clientId, number, title, priority_rank AS rank, lat, lng",
+    query,
   );
-  const cells = rows.map(({ row, col, rank, ...cell }) => ({
-    ...cell,
-    key: `${row}:${col}`,
-    highestPriority: getPriorityOfRank(rank),
-  }));
-  return { markers: [], cells, totalCount: sumBy(cells, (cell) => cell.reportCount) };
+  const markers = rows.map(({ rank, ...row }) => ({ ...row, priority: getPriorityOfRank(rank) }));
+  return { markers, cells: [], totalCount };
 }
 
 /** Returns the bounds of the matching reports, or null when there are none. */
@@ -98,14 +119,8 @@ export async function selectPossibleDuplicates(
   position: Coordinates,
 ): Promise<NearbyReport[]> {
   const filter = { categories: [category], statuses: RULES.statusGroups.unfinished };
-  const condition = joinFragments(
-    [matchBounds(getCircleBounds(position, DUPLICATE_RADIUS_M)), buildCondition(filter, context)],
-    "AND",
-  );
-  const rows = await connection.selectAll<SummaryRow>(
-    `SELECT ${SUMMARY_COLUMNS} FROM summaries WHERE ${condition.sql}`,
-    condition.parameters,
-  );
+  const query = buildSpatialQuery(context, filter, getCircleBounds(position, DUPLICATE_RADIUS_M));
+  const rows = await selectRows<SummaryRow>(connection, SUMMARY_COLUMNS, query);
   const reports = rows
     .map((row) => ({ ...toSummary(row), distanceM: getDistanceM(position, row) }))
     .filter((report) => report.distanceM <= DUPLICATE_RADIUS_M);

@@ -17,6 +17,7 @@ const CREATE_INITIAL_SCHEMA = `
     due_date TEXT,
     lat REAL NOT NULL,
     lng REAL NOT NULL,
+    position_key INTEGER NOT NULL,
     unit_x REAL NOT NULL,
     unit_y REAL NOT NULL,
     unit_z REAL NOT NULL,
@@ -33,8 +34,10 @@ const CREATE_INITIAL_SCHEMA = `
     photo_id TEXT,
     photo_path TEXT
   );
-  CREATE INDEX summaries_by_creation ON summaries (created_time, number);
-  CREATE INDEX summaries_by_position ON summaries (lat, lng, priority_rank, status);
+  -- The trailing columns let a search and the map's filters run on the index alone.
+  CREATE INDEX summaries_by_creation ON summaries (created_time, number, search_text);
+  CREATE INDEX summaries_by_position
+    ON summaries (position_key, lat, lng, priority_rank, status, project_id);
 
   CREATE TABLE outbox (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -1,3 +1,4 @@
+import { getPositionKey } from "@/database/spatial-grid";
 import { toUnitVector } from "@/domain/geo";
 import type { Report, ReportSummary } from "@/domain/report";
 import { normalizeSearchText } from "@/domain/search-text";
@@ -41,6 +42,7 @@ export function toSummaryRow(report: Report) {
     completed_time: report.completedAt ? Date.parse(report.completedAt) : null,
     lat: report.lat,
     lng: report.lng,
+    position_key: getPositionKey(report),
     unit_x: unitVector.x,
     unit_y: unitVector.y,
     unit_z: unitVector.z,

@@ -109,7 +109,9 @@ export async function openMemberSync(
       abortController.abort();
       replicaQueryClient.clear();
       // Queued together, so that no late response is stored between the two.
-      await Promise.all([database.write(resetReplica), database.close()]);
+      await Promise.all([database.write(resetReplica), database.close()]).catch(
+        device.crashReporter.recordError,
+      );
     },
   };
 }

@@ -6,6 +6,7 @@ import {
   advanceTime,
   connectWithFaults,
   holdResponses,
+  MINUTE_MS,
   setUpSync,
 } from "@/dev/testing/sync-fixture";
 import { launchTestPhone } from "@/dev/testing/test-phone";
@@ -78,6 +79,26 @@ test("more changes than a page holds all arrive", async () => {
   await phone.goOnline();
 
   expect(await phone.getReports()).toHaveLength(1101);
+});
+
+test("a connection too slow for a full page still receives every change", async () => {
+  const { server, phone } = await setUpSync();
+  for (let index = 0; index < 100; index++) server.addReport();
+
+  await connectWithFaults(phone, ({ params }) => (params?.limit > 50 ? "timeout" : undefined));
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(await phone.getReports()).toHaveLength(101);
+});
+
+test("a feed that times out does not stop the outbox", async () => {
+  const { phone } = await setUpSync();
+  await connectWithFaults(phone, ({ params }) => (params?.limit ? "timeout" : undefined));
+
+  await phone.engine.createReport(buildFields(), []);
+  await advanceTime();
+
+  expect(await phone.getOutbox()).toEqual([]);
 });
 
 test("a sync without changes is one request", async () => {

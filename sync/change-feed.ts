@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 
+import { hasErrorCode } from "@/api/api-error";
 import { type FeedPage, type FeedQuery, fetchFeedPage } from "@/api/reports";
 import { type FeedCursor, syncStateTable } from "@/database/key-values";
 import { resetReplica, storeDocuments } from "@/database/replica";
@@ -9,7 +10,8 @@ import type { SyncContext } from "@/sync/sync-context";
 
 // The first page is small, so that a first sign-in shows reports at once.
 const FIRST_PAGE_SIZE = 100;
-const PAGE_SIZE = 500;
+const MIN_PAGE_SIZE = 25;
+const MAX_PAGE_SIZE = 500;
 
 export type ChangeFeed = {
   /** Stores every change since the last pull; on an empty replica, the newest reports. */
@@ -50,13 +52,30 @@ export function createChangeFeed(context: SyncContext): ChangeFeed {
   // Held for one page, so that new changes overtake a long backfill.
   const cursorMutex = new Mutex();
 
+  let pageSize = MAX_PAGE_SIZE;
+
   const readCursor = () =>
     database.read((connection) => syncStateTable.get(connection, "feedCursor"));
+
+  /** On a weak signal a full page would time out on every try, so the size adapts. */
+  async function fetchPage(query: FeedQuery) {
+    try {
+      const response = await fetchFeedPage(api, {
+        ...query,
+        limit: Math.min(query.limit, pageSize),
+      });
+      pageSize = Math.min(pageSize * 2, MAX_PAGE_SIZE);
+      return response;
+    } catch (error) {
+      if (hasErrorCode(error, "request_timeout")) pageSize = MIN_PAGE_SIZE;
+      throw error;
+    }
+  }
 
   /** Returns whether more pages follow in the query's direction. */
   async function transferPage(cursor: FeedCursor | null, query: FeedQuery): Promise<boolean> {
     const sentTime = getDeviceTime();
-    const { page, serverTime } = await fetchFeedPage(api, query);
+    const { page, serverTime } = await fetchPage(query);
     const receivedTime = getDeviceTime();
     if (signal.aborted) return false;
 
@@ -80,7 +99,7 @@ export function createChangeFeed(context: SyncContext): ChangeFeed {
   async function pullNextPage(): Promise<boolean> {
     const cursor = await readCursor();
     if (cursor)
-      return transferPage(cursor, { afterVersion: cursor.afterVersion, limit: PAGE_SIZE });
+      return transferPage(cursor, { afterVersion: cursor.afterVersion, limit: MAX_PAGE_SIZE });
     await transferPage(null, { limit: FIRST_PAGE_SIZE });
     return false;
   }
@@ -88,7 +107,10 @@ export function createChangeFeed(context: SyncContext): ChangeFeed {
   async function backfillNextPage(): Promise<boolean> {
     const cursor = await readCursor();
     if (!cursor?.backfill) return false;
-    return transferPage(cursor, { beforeVersion: cursor.backfill.beforeVersion, limit: PAGE_SIZE });
+    return transferPage(cursor, {
+      beforeVersion: cursor.backfill.beforeVersion,
+      limit: MAX_PAGE_SIZE,
+    });
   }
 
   function createPagingTask(transferNextPage: () => Promise<boolean>) {

@@ -1,5 +1,5 @@
 import { ApiError } from "@/api/api-error";
-import { fetchReport } from "@/api/reports";
+import { fetchReport, isServerReachable } from "@/api/reports";
 import { storeDocuments } from "@/database/replica";
 import type { ImageFile } from "@/device/photos";
 import type { LocalPhoto } from "@/domain/report";
@@ -63,11 +63,14 @@ export function createSyncEngine(context: SyncContext): SyncEngine {
     if (!signal.aborted) pullTimer = setTimeout(pullChanges, delayMs);
   }
 
-  function recordPullFailure(error: unknown): void {
+  async function recordPullFailure(error: unknown): Promise<void> {
     schedulePull(pullErrorCode ? LATER_PULL_RETRY_MS : FIRST_PULL_RETRY_MS);
     pullErrorCode = error instanceof ApiError ? error.code : "unknown";
-    if (!(error instanceof ApiError)) listener.onError(error);
-    setOnline(isOnline && !isTransportError(error));
+    listener.onStatusChange();
+    if (!(error instanceof ApiError)) return listener.onError(error);
+    // A connection that is too slow for a feed page can still carry the outbox.
+    if (isTransportError(error) && !(await isServerReachable(api))) setOnline(false);
+    else if (!isOnline) void resumeSending();
   }
 
   function resumeSending(): Promise<void> {

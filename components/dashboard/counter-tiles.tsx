@@ -7,34 +7,19 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import type { TintName } from "@/constants/colors";
 import { SPACING } from "@/constants/layout";
+import { COUNTER_FILTERS } from "@/domain/counter-filters";
 import type { ReportFilter } from "@/domain/report-filter";
-import { RULES } from "@/generated/rules";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useTranslation } from "@/hooks/use-translation";
 
 type Counters = Dashboard["counters"];
-type Tile = { key: keyof Counters; icon: IconName; tint: TintName; filter: ReportFilter };
+type Tile = { key: keyof Counters; icon: IconName; tint: TintName };
 
 const TILES: Tile[] = [
-  {
-    key: "openCount",
-    icon: "file-tray-outline",
-    tint: "blue",
-    filter: { statuses: RULES.statusGroups.open },
-  },
-  {
-    key: "inProgressCount",
-    icon: "construct-outline",
-    tint: "amber",
-    filter: { statuses: ["in_progress"] },
-  },
-  { key: "overdueCount", icon: "alarm-outline", tint: "red", filter: { isOverdue: true } },
-  {
-    key: "completedThisWeekCount",
-    icon: "checkmark-done",
-    tint: "emerald",
-    filter: { isCompletedThisWeek: true },
-  },
+  { key: "openCount", icon: "file-tray-outline", tint: "blue" },
+  { key: "inProgressCount", icon: "construct-outline", tint: "amber" },
+  { key: "overdueCount", icon: "alarm-outline", tint: "red" },
+  { key: "completedThisWeekCount", icon: "checkmark-done", tint: "emerald" },
 ];
 
 type CounterTilesProps = {
@@ -47,14 +32,14 @@ export function CounterTiles({ counters, onOpen }: CounterTilesProps) {
   const { formatNumber } = useFormatters();
   return (
     <View style={styles.grid}>
-      {TILES.map(({ key, icon, tint, filter }) => {
+      {TILES.map(({ key, icon, tint }) => {
         const label = t(`dashboard.counter.${key}`);
         const value = formatNumber(counters[key]);
         return (
           <Card
             key={key}
             accessibilityLabel={`${label}: ${value}`}
-            onPress={() => onOpen(filter, label)}
+            onPress={() => onOpen(COUNTER_FILTERS[key], label)}
             style={styles.tile}
           >
             <View style={styles.valueRow}>

@@ -24,6 +24,8 @@ export function createReportStore() {
   let latestVersion = 0;
 
   return {
+    /** Includes removed photos, whose repeated removal succeeds. */
+    reportIdsByPhoto: new Map<string | undefined, string>(),
     getReports: () => reports,
 
     getReport(id: string | undefined): ReportDocument {

@@ -77,12 +77,12 @@ export function addPhoto(
     takenAt: capAtNow(body.takenAt),
     uploadState: "uploaded",
   };
+  store.reportIdsByPhoto.set(photo.id, report.id);
   return { report: store.updateReport(report, { photos: [...report.photos, photo] }) };
 }
 
 export function removePhoto({ store, id }: WriteRequest<unknown>) {
-  const owner = store.getReports().find(({ photos }) => photos.some((photo) => photo.id === id));
-  const report = store.getReport(owner?.id);
+  const report = store.getReport(store.reportIdsByPhoto.get(id));
   const photos = report.photos.filter((photo) => photo.id !== id);
   return { report: store.updateReport(report, { photos }) };
 }

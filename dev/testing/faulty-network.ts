@@ -50,7 +50,12 @@ export function createFaultyNetwork(server: AxiosAdapter): FaultyNetwork {
     const call = server({ ...request, headers, signal: undefined, validateStatus: null });
     serverCalls.push(call);
     const response = { ...(await call), config: request };
-    network.serverResponses.push(response);
+    // A token issued within the same second as an expired one is the same string, and valid.
+    if (request.url === "/auth/refresh" && response.status === 200) {
+      network.expiredTokens.delete(JSON.parse(response.data).accessToken);
+    }
+    // A copy, because axios parses the delivered response in place.
+    network.serverResponses.push({ ...response });
     await network.delayResponse(request);
     return response;
   }

@@ -29,10 +29,11 @@ export function createSessionFixture() {
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   let store: SessionStore | undefined;
   let isOnline = true;
+  const sqlite = createMemorySqlite();
 
   const sessionServices: Partial<Record<keyof DeviceServices, unknown>> = {
     apiUrl: "https://berm.example",
-    sqlite: createMemorySqlite(),
+    sqlite,
     files: createMemoryFiles(),
     secureStorage: createMemoryStorage(),
     preferences: createMemoryStorage(),
@@ -59,6 +60,13 @@ export function createSessionFixture() {
     server,
     network,
     device,
+    /** Ends the process without any clean-up. Its timers need Jest's fake clock to end too. */
+    killApp(): void {
+      store?.getState().signIn?.abortController.abort();
+      store = undefined;
+      connectivityListeners.clear();
+      sqlite.killConnections();
+    },
     /** Starts the app's process, in place of a running one. */
     async launchApp(): Promise<SessionStore> {
       await stopApp();

@@ -36,6 +36,7 @@ export async function launchTestPhone(options: TestPhoneOptions) {
   const notices: SyncNotice[] = [];
   const errors: unknown[] = [];
   let tokens = options.tokens;
+  let lastUuid = "";
 
   async function startProcess() {
     const abortController = new AbortController();
@@ -57,7 +58,7 @@ export async function launchTestPhone(options: TestPhoneOptions) {
       api,
       database: await openDatabase(await sqlite.open("berm.db")),
       files,
-      createUuid: randomUUID,
+      createUuid: () => (lastUuid = randomUUID()),
       getDeviceTime: () => Date.now() + clock.errorMs,
       signal,
       listener: {
@@ -119,6 +120,8 @@ export async function launchTestPhone(options: TestPhoneOptions) {
       return app.engine.setConnectivity(false);
     },
     takePhoto: () => app.engine.storePhoto(CAMERA_IMAGE),
+    /** After an edit, the `clientId` of its last outbox item. */
+    getLastUuid: () => lastUuid,
     getOutbox: () => app.database.read(selectOutboxEntries),
     getReports,
     async getReport(clientId: string): Promise<Report> {
