@@ -64,7 +64,7 @@ export function InvitationForm({ header, token, preview, onAccepted }: Invitatio
           title={t(`common.role.${role}`)}
           description={t(`team.roleDescription.${role}`)}
         />
-        <ListRow icon="mail-outline" tint="blue" title={email} description={t("team.join.email")} />
+        <ListRow icon="mail-outline" tint="blue" title={t("team.join.email")} description={email} />
       </ListGroup>
       <TextField
         ref={inputRef}

@@ -51,8 +51,7 @@ export function OrganisationSettingsScreen() {
           icon="time-outline"
           tint="violet"
           title={t("organisation.timeZone")}
-          description={t("organisation.timeZoneHint")}
-          value={getTimeZoneCity(organisation.timeZone)}
+          description={getTimeZoneCity(organisation.timeZone)}
           onPress={() => setOpenEditor("timeZone")}
         />
       </ListGroup>

@@ -33,7 +33,11 @@ export function TimeZoneSheet({ onSelect, onClose }: TimeZoneSheetProps) {
   }
 
   return (
-    <Sheet title={t("organisation.timeZone")} onClose={onClose}>
+    <Sheet
+      title={t("organisation.timeZone")}
+      description={t("organisation.timeZoneHint")}
+      onClose={onClose}
+    >
       <QueryContent query={timeZones}>
         {(zones) => (
           <OptionList

@@ -20,11 +20,13 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
         <Text variant="rowTitle" numberOfLines={2}>
           {member.displayName}
         </Text>
-        <Text variant="detail" tone="textSecondary">
-          {isCurrentUser ? `${role} · ${t("team.you")}` : role}
-        </Text>
+        <View style={styles.details}>
+          <Text variant="detail" tone="textSecondary">
+            {isCurrentUser ? `${role} · ${t("team.you")}` : role}
+          </Text>
+          <MemberStatusBadge member={member} />
+        </View>
       </View>
-      <MemberStatusBadge member={member} />
     </Card>
   );
 }
@@ -37,5 +39,12 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     marginBottom: SPACING.list,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 4,
+  },
 });

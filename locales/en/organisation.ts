@@ -5,7 +5,7 @@ export const organisation = {
   rename: "Change name",
   nameHint: "Shown in the app, invitations and exports.",
   timeZone: "Time zone",
-  timeZoneHint: "For due dates and exports",
+  timeZoneHint: "It decides when a day starts for due dates, the dashboard and exports.",
   mapCenter: "Default map centre",
   mapCenterHint: "Where maps open without a location",
   locationSharing: "Location sharing",

@@ -69,7 +69,7 @@ export const team = {
     title: "Invitation",
     heading: "Join %{organisation}",
     invitedBy: "Invited by %{name}",
-    email: "You sign in with this address",
+    email: "Your sign-in address",
     accept: "Accept invitation",
     switchAccount:
       "You are signed in as %{email}. Accepting signs that account out; its unsent work stays on this phone.",

@@ -7,7 +7,7 @@ export const organisation: typeof source = {
   rename: "Naam wijzigen",
   nameHint: "Staat in de app, in uitnodigingen en op exports.",
   timeZone: "Tijdzone",
-  timeZoneHint: "Voor planning en exports",
+  timeZoneHint: "Bepaalt wanneer een dag begint voor de planning, het overzicht en exports.",
   mapCenter: "Middelpunt van de kaart",
   mapCenterHint: "Hier opent de kaart zonder locatie",
   locationSharing: "Locatie delen",

@@ -72,7 +72,7 @@ export const team: typeof source = {
     title: "Uitnodiging",
     heading: "Sluit je aan bij %{organisation}",
     invitedBy: "Uitgenodigd door %{name}",
-    email: "Met dit adres log je in",
+    email: "Je inlogadres",
     accept: "Uitnodiging accepteren",
     switchAccount:
       "Je bent ingelogd als %{email}. Als je accepteert, wordt dat account uitgelogd; niet-verzonden werk blijft op deze telefoon.",

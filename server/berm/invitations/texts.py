@@ -36,7 +36,7 @@ INVITATION_TEXTS = {
         "validity": "Open this link on the phone that has Berm. It works once, for "
         f"{INVITATION_LIFETIME_DAYS} days, and signs you in, so don't forward it.",
         "fallback": "Nothing happens, or are you at a computer? Install Berm on your phone and "
-        "sign in with {email}. This invitation is waiting there.",
+        "sign in with {email} to find this invitation.",
         "footer": "Not expecting this invitation? You can ignore this e-mail.",
     },
     Language.DUTCH: {
@@ -49,7 +49,7 @@ INVITATION_TEXTS = {
         "validity": "Open deze link op de telefoon waarop Berm staat. Hij werkt één keer, is "
         f"{INVITATION_LIFETIME_DAYS} dagen geldig en logt je direct in. Stuur hem dus niet door.",
         "fallback": "Gebeurt er niets, of zit je achter een computer? Installeer Berm op je "
-        "telefoon en log in met {email}. Deze uitnodiging staat daar voor je klaar.",
+        "telefoon en log in met {email} om deze uitnodiging te vinden.",
         "footer": "Verwachtte je deze uitnodiging niet? Dan kun je deze e-mail negeren.",
     },
 }

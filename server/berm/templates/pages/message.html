@@ -26,10 +26,11 @@
     p, dt { color: var(--secondary); }
     p { margin: 0 0 20px; }
     dl {
-      display: grid; grid-template-columns: max-content 1fr; gap: 8px 16px; margin: 0 0 20px;
-      padding: 16px; background: var(--card); border: 1px solid var(--border); border-radius: 10px;
+      margin: 0 0 20px; padding: 16px 16px 4px;
+      background: var(--card); border: 1px solid var(--border); border-radius: 10px;
     }
-    dd { margin: 0; font-weight: 700; text-align: right; }
+    dt { font-size: 14px; }
+    dd { margin: 0 0 12px; font-weight: 700; }
     a {
       display: block; margin-bottom: 20px; padding: 16px; border-radius: 8px; font-weight: 700;
       background: var(--primary); color: var(--on-primary); text-align: center; text-decoration: none;
