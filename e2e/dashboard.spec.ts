@@ -142,5 +142,5 @@ test("a project event opens its project", async ({ organisation, openPhone }) =>
 
   await page.getByRole("button", { name: /created the project Kromme Rijn banks/ }).click();
 
-  await expect(page.getByText("KR-12")).toBeVisible();
+  await expect(page.getByRole("heading", { name: "KR-12" })).toBeVisible();
 });

@@ -12,7 +12,7 @@ const nextMonday = addDaysToDate(thisMonday, 7);
 const nextTuesday = addDaysToDate(thisMonday, 8);
 
 function getCell(page: Page, member: TestMember, day: string): Locator {
-  const name = `${member.displayName}, ${format(parseISO(day), "EEE d MMM")}`;
+  const name = `${member.displayName}, ${format(parseISO(day), "EEEE d MMM")}`;
   return page.getByRole("button", { name });
 }
 

@@ -2,8 +2,18 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { type Dashboard, fetchDashboard } from "@/api/dashboard";
 import { useMemberSession } from "@/hooks/use-member-session";
+import { useToday } from "@/hooks/use-today";
+
+const NEW_DAY_REFETCH_INTERVAL_MS = 60_000;
 
 export function useDashboard(): UseQueryResult<Dashboard> {
   const { api } = useMemberSession();
-  return useQuery({ queryKey: ["dashboard"], queryFn: () => fetchDashboard(api) });
+  const today = useToday();
+  return useQuery({
+    queryKey: ["dashboard"],
+    queryFn: () => fetchDashboard(api),
+    // The counters change at midnight without a live message.
+    refetchInterval: ({ state: { data } }) =>
+      data && data.days.at(-1)?.day !== today ? NEW_DAY_REFETCH_INTERVAL_MS : false,
+  });
 }

@@ -27,13 +27,13 @@ export function useWorkload(weekStart: IsoDate): UseQueryResult<WorkloadEntry[]>
   });
 }
 
-/** Returns a function that words a cell as "Joris Bakker, Tue 12 Jan". */
+/** Returns a function that words a cell as "Joris Bakker, Tuesday 12 Jan". */
 export function useCellLabel(): (cell: PlanCell) => string {
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const getMemberName = useMemberNames();
   return ({ assigneeId, day }) =>
-    `${assigneeId ? getMemberName(assigneeId) : t("common.unassigned")}, ${formatDate(day, "EEE d MMM")}`;
+    `${assigneeId ? getMemberName(assigneeId) : t("common.unassigned")}, ${formatDate(day, "EEEE d MMM")}`;
 }
 
 /** Returns a function that queues the assignee, the due date and the transitions to planned. */

@@ -41,7 +41,7 @@ export function ProjectDetailScreen({ navigation, route }: MemberScreenProps<"Pr
   }
 
   const header = (
-    <StackHeader title={t("projects.detail.title")} isBusy={query.isRefetching}>
+    <StackHeader title={project?.code ?? t("projects.detail.title")} isBusy={query.isRefetching}>
       {project && canManage && (
         <IconButton
           icon="create-outline"

@@ -72,7 +72,7 @@ export function TrendCard({ days }: Pick<Dashboard, "days">) {
     setSelectedIndex(clamp(currentIndex + step, 0, lastIndex));
   }
 
-  const dayLabel = formatDayAt(currentIndex, "EEE d MMM");
+  const dayLabel = formatDayAt(currentIndex, "EEEE d MMM");
   const totalsAction = {
     label: t("dashboard.trend.showTotals"),
     onPress: () => setSelectedIndex(null),

@@ -6,14 +6,14 @@ import { StyleSheet, View } from "react-native";
 import { CrewMemberRow, type PressedCell } from "@/components/plan/crew-member-row";
 import { DayHeader } from "@/components/plan/day-header";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { Chip } from "@/components/ui/chip";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorState } from "@/components/ui/error-state";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { SearchField } from "@/components/ui/search-field";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { SPACING } from "@/constants/layout";
+import { Touchable } from "@/components/ui/touchable";
+import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { normalizeSearchText } from "@/domain/search-text";
 import type { IsoDate } from "@/domain/types";
 import { buildCrewRows, type CrewRow, listWeekDays } from "@/domain/week-plan";
@@ -68,10 +68,16 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
     <View style={styles.listHeader}>
       <SyncBanner />
       <View style={styles.periodRow}>
-        <Text variant="control" tone="textSecondary" style={styles.period}>
+        <Text variant="meta" tone="textSecondary" style={styles.period}>
           {period} · {t("plan.jobCount", { count: sumBy(rows, "totalCount") })}
         </Text>
-        {onShowCurrentWeek && <Chip label={t("plan.thisWeek")} onPress={onShowCurrentWeek} />}
+        {onShowCurrentWeek && (
+          <Touchable onPress={onShowCurrentWeek} style={styles.link}>
+            <Text variant="control" tone="primary">
+              {t("plan.thisWeek")}
+            </Text>
+          </Touchable>
+        )}
       </View>
       {assignableMembers.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField placeholder={t("plan.searchCrew")} value={search} onChange={setSearch} />
@@ -111,6 +117,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingVertical: SPACING.inline,
   },
-  periodRow: { flexDirection: "row", alignItems: "center", gap: SPACING.inline },
+  periodRow: {
+    minHeight: TOUCH_TARGET - 2 * SPACING.inline,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.inline,
+  },
   period: { flex: 1 },
+  link: { minHeight: TOUCH_TARGET, marginVertical: -SPACING.inline, justifyContent: "center" },
 });

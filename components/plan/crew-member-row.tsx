@@ -25,7 +25,8 @@ export function CrewMemberRow({ row, name, days, hasSelection, onCellPress }: Cr
   const t = useTranslation();
   const today = useToday();
   const getCellLabel = useCellLabel();
-  const describeLoad = (count: number) => (count ? t("plan.jobCount", { count }) : t("plan.free"));
+  const describeLoad = (count: number) =>
+    count ? t("plan.jobCount", { count }) : t("plan.noJobs");
 
   return (
     <View style={styles.row}>

@@ -46,7 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.inset,
   },
   target: { borderColor: colors.primary },
 }));

@@ -13,6 +13,7 @@ import { useProjectMembers } from "@/hooks/use-project-members";
 import { useTranslation } from "@/hooks/use-translation";
 
 const MAX_AVATAR_COUNT = 3;
+const AVATAR_SIZE = 30;
 
 export function ProjectCard({ project, onPress }: { project: Project; onPress: () => void }) {
   const t = useTranslation();
@@ -27,9 +28,9 @@ export function ProjectCard({ project, onPress }: { project: Project; onPress: (
       <View style={styles.footer}>
         <View style={styles.avatars}>
           {members.slice(0, MAX_AVATAR_COUNT).map(({ id, displayName }) => (
-            <Avatar key={id} name={displayName} />
+            <Avatar key={id} name={displayName} size={AVATAR_SIZE} />
           ))}
-          {hiddenCount > 0 && <Avatar name="" label={`+${hiddenCount}`} />}
+          {hiddenCount > 0 && <Avatar name="" size={AVATAR_SIZE} label={`+${hiddenCount}`} />}
         </View>
         <Text variant="detail" tone="textSecondary" style={styles.counts}>
           {countProjectReports(project) === 0
@@ -52,6 +53,6 @@ export function ProjectCard({ project, onPress }: { project: Project; onPress: (
 const styles = StyleSheet.create({
   card: { gap: 12 },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.inline },
-  avatars: { flexDirection: "row", gap: 3 },
+  avatars: { flexDirection: "row", gap: 2 },
   counts: { flexGrow: 1, textAlign: "right" },
 });

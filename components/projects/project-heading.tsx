@@ -37,12 +37,16 @@ export function ProjectHeading({ project }: { project: Project }) {
           size={46}
         />
         <View style={styles.texts}>
-          <Text variant="rowTitle">{project.name}</Text>
+          <View style={styles.titleRow}>
+            <Text variant="rowTitle" style={styles.name}>
+              {project.name}
+            </Text>
+            <Text variant="heading">{project.progress}%</Text>
+          </View>
           <Text variant="meta" tone="textSecondary">
             {period ? `${project.code} · ${period}` : project.code}
           </Text>
         </View>
-        <Text variant="heading">{project.progress}%</Text>
       </View>
       <ProgressBar percent={project.progress} label={t("projects.detail.progress")} />
     </>
@@ -52,4 +56,6 @@ export function ProjectHeading({ project }: { project: Project }) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   texts: { flex: 1, gap: 1 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 6 },
+  name: { flex: 1 },
 });

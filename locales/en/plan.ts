@@ -6,7 +6,7 @@ export const plan = {
   searchCrew: "Find a person",
   noCrewMatch: "Nobody matches",
   jobCount: { one: "1 job", other: "%{count} jobs" },
-  free: "Free",
+  noJobs: "No jobs",
   queue: { unplanned: "To plan", overdue: "Overdue", undated: "No date" },
   queueEmpty: {
     unplanned: "Everything is planned. New reports appear here.",

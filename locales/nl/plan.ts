@@ -8,7 +8,7 @@ export const plan: typeof source = {
   searchCrew: "Zoek een collega",
   noCrewMatch: "Niemand gevonden",
   jobCount: { one: "1 klus", other: "%{count} klussen" },
-  free: "Vrij",
+  noJobs: "Geen klussen",
   queue: { unplanned: "In te plannen", overdue: "Te laat", undated: "Zonder datum" },
   queueEmpty: {
     unplanned: "Alles is ingepland. Nieuwe meldingen komen hier.",
