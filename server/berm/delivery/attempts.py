@@ -3,10 +3,10 @@
 import logging
 from collections.abc import Awaitable, Callable, Sequence
 from datetime import datetime, timedelta
-from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
+from aiosmtplib import SMTPRecipientsRefused
 from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,6 +21,7 @@ logger = logging.getLogger(__name__)
 
 Message = TypeVar("Message", bound=OutgoingMessage)
 
+FIRST_PERMANENT_SMTP_CODE = 500
 RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (5, 15, 30, 60, 120, 300))
 # A message that is enqueued again is not enqueued a third time within this period.
 REENQUEUE_INTERVAL = timedelta(minutes=1)
@@ -53,7 +54,17 @@ async def attempt_delivery(
 async def deliver_email(
     session: AsyncSession, settings: Settings, email_id: UUID, now: datetime
 ) -> None:
-    await attempt_delivery(session, OutgoingEmail, email_id, now, partial(send_email, settings))
+    async def send_unless_refused(email: OutgoingEmail) -> None:
+        try:
+            await send_email(settings, email)
+        except SMTPRecipientsRefused as error:
+            # Retrying an address that does not exist harms the sender's reputation.
+            reply_code = error.recipients[0].code
+            if reply_code < FIRST_PERMANENT_SMTP_CODE:
+                raise
+            logger.warning("Dropped OutgoingEmail %s: SMTP reply %d", email.id, reply_code)
+
+    await attempt_delivery(session, OutgoingEmail, email_id, now, send_unless_refused)
 
 
 async def deliver_push(

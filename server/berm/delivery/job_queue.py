@@ -20,6 +20,7 @@ class TaskName(StrEnum):
     DELIVER_PUSH = "deliver_push"
     ENQUEUE_DUE_MESSAGES = "enqueue_due_messages"
     DELETE_EXPIRED_ROWS = "delete_expired_rows"
+    DELETE_CONSUMED_TASKS = "delete_consumed_tasks"
     DELETE_ORPHAN_FILES = "delete_orphan_files"
 
 

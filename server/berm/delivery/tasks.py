@@ -13,7 +13,7 @@ import berm.models  # noqa: F401
 from berm.context import Clock, get_system_time
 from berm.database import create_engine
 from berm.delivery.attempts import claim_due_messages, deliver_email, deliver_push
-from berm.delivery.cleanup import delete_expired_rows
+from berm.delivery.cleanup import delete_consumed_tasks, delete_expired_rows
 from berm.delivery.job_queue import TaskName, create_celery
 from berm.delivery.models import OutgoingEmail, OutgoingPush
 from berm.delivery.push_gateway import PushGateway
@@ -25,6 +25,7 @@ Result = TypeVar("Result")
 PERIODIC_TASK_INTERVAL_SECONDS = {
     TaskName.ENQUEUE_DUE_MESSAGES: 10,
     TaskName.DELETE_EXPIRED_ROWS: 60,
+    TaskName.DELETE_CONSUMED_TASKS: 600,
     TaskName.DELETE_ORPHAN_FILES: 24 * 60 * 60,
 }
 
@@ -77,6 +78,11 @@ def create_worker(
     def run_delete_orphan_files() -> None:
         media_directory = settings.media_directory
         run_transaction(lambda session, now: delete_orphan_files(session, media_directory, now))
+
+    @worker.task(name=TaskName.DELETE_CONSUMED_TASKS.value, shared=False)
+    def run_delete_consumed_tasks() -> None:
+        if not settings.celery_broker_url:
+            run_transaction(lambda session, _now: delete_consumed_tasks(session))
 
     worker.conf.beat_schedule = {
         task.value: {"task": task.value, "schedule": seconds, "options": {"expires": seconds}}

@@ -72,6 +72,19 @@ async def test_email_is_delivered_after_an_smtp_outage(context, clock, email_id,
     assert len(mailbox.messages) == 1
 
 
+@pytest.mark.parametrize(
+    ("reply", "expected_row_count"), [("450 Try again later", 1), ("550 No such user", 0)]
+)
+async def test_only_a_temporary_refusal_is_retried(
+    context, email_id, start_smtp_server, reply, expected_row_count
+):
+    start_smtp_server().recipient_reply = reply
+
+    await deliver(context, email_id)
+
+    assert await count_rows(context, OutgoingEmail) == expected_row_count
+
+
 async def test_retries_back_off(context, clock, email_id):
     await deliver(context, email_id)
     await deliver(context, email_id)

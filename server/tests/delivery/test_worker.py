@@ -6,6 +6,7 @@ from datetime import timedelta
 import pytest
 from celery.contrib.testing.worker import start_worker
 from httpx import ASGITransport, AsyncClient
+from sqlalchemy import text
 
 from berm.accounts.models import SignIn, SignInCode
 from berm.application import create_app
@@ -71,6 +72,16 @@ async def test_code_requested_during_a_broker_outage_is_sent_later(
 
     assert response.status_code == 202
     assert (await wait_for_message(mailbox))["To"] == EMAIL
+
+
+async def test_consumed_tasks_are_deleted_from_the_broker(client, context, worker, mailbox):
+    await client.post("/auth/code", json={"email": EMAIL})
+    await wait_for_message(mailbox)
+
+    await asyncio.to_thread(worker.tasks[TaskName.DELETE_CONSUMED_TASKS])
+
+    async with context.create_session() as session:
+        assert await session.scalar(text("SELECT count(*) FROM kombu_message")) == 0
 
 
 @pytest.mark.parametrize("model", [OutgoingEmail, SignInCode, RateLimitWindow, SignIn])
