@@ -30,7 +30,6 @@ export function OnboardingActions({ children }: { children?: ReactNode }) {
           icon="refresh-outline"
           tint="blue"
           title={t("auth.onboarding.checkAgain")}
-          description={t("auth.onboarding.checkAgainHint")}
           trailing={null}
           onPress={checkAgain}
         />

@@ -36,7 +36,8 @@ export const auth = {
   },
   organisation: {
     create: "Create organisation",
-    introduction: "You become its admin and can invite your crew next.",
+    introduction:
+      "You become its admin. If your crew already uses Berm, ask for an invitation instead.",
     name: "Organisation name",
     country: "Country",
     countryPlaceholder: "Choose a country",
@@ -53,7 +54,6 @@ export const auth = {
     otherOptions: "Other options",
     createInstead: "Create your own organisation",
     checkAgain: "Check for access",
-    checkAgainHint: "Does your crew use Berm already? Ask its admin to add you.",
     checked: "Checked just now",
     useOtherAddress: "Use another e-mail address",
   },

@@ -39,7 +39,8 @@ export const auth: typeof source = {
   },
   organisation: {
     create: "Organisatie aanmaken",
-    introduction: "Jij wordt de beheerder en kunt daarna je ploeg uitnodigen.",
+    introduction:
+      "Jij wordt de beheerder. Werkt je ploeg al met Berm? Vraag dan om een uitnodiging.",
     name: "Naam van de organisatie",
     country: "Land",
     countryPlaceholder: "Kies een land",
@@ -56,8 +57,7 @@ export const auth: typeof source = {
     otherOptions: "Andere opties",
     createInstead: "Maak je eigen organisatie aan",
     checkAgain: "Controleer je toegang",
-    checkAgainHint: "Werkt je ploeg al met Berm? Vraag de beheerder om je toe te voegen.",
     checked: "Zojuist gecontroleerd",
-    useOtherAddress: "Gebruik een ander e-mailadres",
+    useOtherAddress: "Gebruik een ander adres",
   },
 };
