@@ -17,7 +17,7 @@ async function saveReportOffline({ page, goOffline }: Phone): Promise<void> {
   await expect(page.getByText("No reports yet")).toBeVisible();
   await goOffline();
   await page.getByRole("button", { name: "New report" }).first().click();
-  await page.getByLabel("Title").fill(UNSENT_TITLE);
+  await page.getByRole("textbox", { name: "Title", exact: true }).fill(UNSENT_TITLE);
   await page.getByRole("radio", { name: "Sewerage" }).click();
   await page.getByRole("button", { name: "Save report" }).click();
   await expect(page.getByText("Waiting to sync")).toBeVisible();

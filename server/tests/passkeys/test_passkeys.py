@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 import pytest
+from webauthn.helpers import bytes_to_base64url, encode_cbor
 
 from tests.accounts.helpers import build_headers
 from tests.passkeys.authenticator import USER_PRESENT, Authenticator
@@ -94,6 +95,22 @@ async def test_malformed_credential_is_refused(client, authenticator, field):
     body["credential"]["response"][field] = "A"
 
     response = await client.post("/auth/passkey/verify", json=body)
+
+    assert response.json()["code"] == "passkey_invalid"
+
+
+@pytest.mark.parametrize(
+    "attestation",
+    [1, [], {}, {"fmt": "none"}, {"fmt": "none", "attStmt": 1, "authData": "text"}],
+    ids=str,
+)
+async def test_malformed_attestation_is_refused(client, admin, attestation):
+    ceremony = (await client.post("/me/passkeys/options", headers=admin.headers)).json()
+    credential = Authenticator().create_credential(ceremony["options"])
+    credential["response"]["attestationObject"] = bytes_to_base64url(encode_cbor(attestation))
+    body = {"challengeId": ceremony["challengeId"], "credential": credential}
+
+    response = await client.post("/me/passkeys", json=body, headers=admin.headers)
 
     assert response.json()["code"] == "passkey_invalid"
 
