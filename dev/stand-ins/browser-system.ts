@@ -1,3 +1,5 @@
+import once from "lodash/once";
+
 import { createBufferedChannel } from "@/dev/stand-ins/buffered-channel";
 import { systemCalls } from "@/dev/stand-ins/preview-controls";
 import type { SystemService } from "@/device/system";
@@ -6,7 +8,7 @@ export const openedLinks = createBufferedChannel<string>();
 
 export const system: SystemService = {
   createUuid: () => crypto.randomUUID(),
-  getLocale: () => {
+  getLocale: once(() => {
     const locale = new Intl.Locale(navigator.language);
     return {
       languageCode: locale.language,
@@ -15,7 +17,7 @@ export const system: SystemService = {
       decimalSeparator: (1.5).toLocaleString(locale.baseName).includes(",") ? "," : ".",
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     };
-  },
+  }),
   openSettings: async () => {
     systemCalls.settingsOpenCount += 1;
   },

@@ -1,5 +1,6 @@
 import * as Linking from "expo-linking";
-import { Platform } from "react-native";
+import { getLocales, type Locale } from "expo-localization";
+import { AppState, Platform } from "react-native";
 
 import { createSystem } from "@/device/native/system";
 
@@ -9,7 +10,10 @@ jest.mock("expo-linking", () => ({
   addEventListener: jest.fn(),
 }));
 
-afterEach(() => jest.restoreAllMocks());
+jest.mock("expo-localization", () => ({
+  getLocales: jest.fn(() => [{ languageCode: "en" }]),
+  getCalendars: () => [{ timeZone: "UTC" }],
+}));
 
 test.each([
   ["ios", "https://maps.apple.com/?daddr=52.100000,-5.200000"],
@@ -20,6 +24,15 @@ test.each([
   await createSystem().openDirections({ lat: 52.1, lng: -5.2 }, "#12 Gully (A&B)");
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test("reads the locale again when the user returns from the settings", () => {
+  const system = createSystem();
+  jest.mocked(getLocales).mockReturnValueOnce([{ languageCode: "nl" } as Locale]);
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]("active");
+
+  expect(system.getLocale().languageCode).toBe("nl");
 });
 
 test("delivers the link that launched the app once", () => {

@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 import type { DeviceLocale, SystemService } from "@/device/system";
 import type { Coordinates } from "@/domain/types";
@@ -13,7 +13,7 @@ const HAPTICS = {
   selection: () => Haptics.selectionAsync(),
 };
 
-function getLocale(): DeviceLocale {
+function readLocale(): DeviceLocale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
   return {
@@ -34,9 +34,13 @@ function getDirectionsUrl({ lat, lng }: Coordinates, label: string): string {
 
 export function createSystem(): SystemService {
   let isLaunchLinkHandled = false;
+  // Every translated component asks for the locale, and reading it takes two native calls.
+  let locale = readLocale();
+  AppState.addEventListener("change", () => (locale = readLocale()));
+
   return {
     createUuid: randomUUID,
-    getLocale,
+    getLocale: () => locale,
     openSettings: Linking.openSettings,
     openDirections: async (destination, label) => {
       await Linking.openURL(getDirectionsUrl(destination, label));
