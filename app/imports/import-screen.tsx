@@ -5,6 +5,7 @@ import { ColumnsStep } from "@/components/imports/columns-step";
 import { FileStep } from "@/components/imports/file-step";
 import { ImportAction } from "@/components/imports/import-action";
 import { ImportSummary } from "@/components/imports/import-summary";
+import { PreviewMap } from "@/components/imports/preview-map";
 import { PreviewStep } from "@/components/imports/preview-step";
 import { StepIndicator } from "@/components/imports/step-indicator";
 import { ValuesStep } from "@/components/imports/values-step";
@@ -28,7 +29,9 @@ function StepContent({ flow }: { flow: Import }) {
         preview={state.preview}
         newCount={createdCount}
         existingCount={existingCount}
-      />
+      >
+        <PreviewMap reports={state.preview.sampleReports} />
+      </ImportSummary>
     );
   }
 

@@ -86,7 +86,10 @@ export function renderPdfHtml(content: PdfContent, context: PdfContext): string 
     logoUri: content.logoUri,
     part: partCount > 1 && t("exports.part", { number: content.partIndex + 1, partCount }),
     filters: [
-      { label: t(`exports.dateBasis.${filters.dateBasis}`), value: describePeriod() },
+      {
+        label: t("exports.periodLabel"),
+        value: t(`exports.pdf.${filters.dateBasis}In`, { period: describePeriod() }),
+      },
       {
         label: t("common.field.projectId"),
         value: context.projectName ?? t("exports.allProjects"),

@@ -21,7 +21,7 @@ const STYLES = `
   h1, h2, p, figure { margin: 0; }
   table { border-collapse: collapse; }
   th, td { padding: 1pt 0; text-align: left; vertical-align: top; }
-  th { padding-right: 10pt; font-weight: 400; color: ${COLORS.textSecondary}; white-space: nowrap; }
+  th { width: 76pt; padding-right: 10pt; font-weight: 400; color: ${COLORS.textSecondary}; white-space: nowrap; }
   header { overflow: hidden; padding-bottom: 12pt; border-bottom: 2pt solid ${COLORS.primary}; }
   h1 { font-size: 24pt; line-height: 1.2; letter-spacing: -0.5pt; }
   .logo { float: right; max-width: 150pt; max-height: 56pt; margin-left: 16pt; }
@@ -62,7 +62,7 @@ const STYLES = `
   }
   figcaption { padding-top: 2pt; font-size: 8pt; color: ${COLORS.textSecondary}; }
   .details { overflow: hidden; font-size: 9pt; }
-  .description { clear: both; padding-top: 5pt; white-space: pre-line; }
+  .description { padding-top: 5pt; white-space: pre-line; }
 `;
 
 /** Mustache escapes every `{{value}}`. The triple braces hold data URIs that the app encoded. */

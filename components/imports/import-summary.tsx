@@ -35,7 +35,7 @@ export function ImportSummary({ phase, preview, children, ...counts }: ImportSum
             ? t("imports.summary.nothingNew")
             : t(`imports.${phase}.title`, toParameters(counts.newCount))
         }
-        description={facts.filter(Boolean).join(" · ")}
+        description={facts.filter(Boolean).join("\n")}
       />
       {children}
       <RowNotices

@@ -10,7 +10,7 @@ import { useFormatters } from "@/hooks/use-formatters";
 import { useTranslation } from "@/hooks/use-translation";
 
 const PAGE_SIZE = 50;
-const INLINE_ROW_COUNT = 4;
+const INLINE_ROW_COUNT = 3;
 
 type RowNotice = Schemas["RowNotice"];
 type Reason = RowNotice["reason"];

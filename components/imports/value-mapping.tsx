@@ -3,6 +3,7 @@ import { useState } from "react";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import type { Option } from "@/components/ui/option-list";
 import { OptionSheet } from "@/components/ui/option-sheet";
+import { SelectField } from "@/components/ui/select-field";
 import { Text } from "@/components/ui/text";
 import {
   getColumn,
@@ -36,7 +37,6 @@ export function ValueMapping({ field, choices, draft, onChange }: ValueMappingPr
   const [selection, setSelection] = useState<Selection | null>(null);
   const { analysis, options } = draft;
   const column = getColumn(analysis, options, field);
-  const unlistedCount = column ? column.distinctCount - column.values.length : 0;
 
   function renderRow(row: Selection, description: string, isRecognised = true) {
     const choice = choices.find(({ value }) => value === row.value);
@@ -46,22 +46,36 @@ export function ValueMapping({ field, choices, draft, onChange }: ValueMappingPr
         icon={isRecognised ? choice?.icon : "help"}
         tint={isRecognised ? choice?.tint : "amber"}
         title={row.title}
-        description={`→ ${choice?.label} · ${description}`}
+        description={description}
+        value={`→ ${choice?.label}`}
         onPress={() => setSelection(row)}
       />
     );
   }
 
   const defaultRow: Selection = {
-    title: t(column ? "imports.values.otherRows" : "imports.values.allRows"),
+    title: t("imports.values.otherRows"),
     value: options.defaults[field],
     apply: (value) => ({ ...options, defaults: { ...options.defaults, [field]: value } }),
   };
 
+  if (!column) {
+    return (
+      <SelectField
+        label={t(`imports.field.${field}`)}
+        hint={t("imports.values.noColumn")}
+        options={choices}
+        value={defaultRow.value}
+        onChange={(value) => onChange(defaultRow.apply(value))}
+      />
+    );
+  }
+
+  const unlistedCount = column.distinctCount - column.values.length;
   return (
     <>
       <ListGroup title={t(`imports.field.${field}`)}>
-        {column?.values.map((sourceValue) => {
+        {column.values.map((sourceValue) => {
           const { text, rowCount: count } = sourceValue;
           const mappedValue = getMappedValue(options, field, sourceValue);
           const row: Selection = {
@@ -73,7 +87,7 @@ export function ValueMapping({ field, choices, draft, onChange }: ValueMappingPr
           const note = mappedValue ? "" : ` · ${t("imports.values.unrecognised")}`;
           return renderRow(row, rowCount + note, mappedValue !== null);
         })}
-        {renderRow(defaultRow, t(column ? "imports.values.default" : "imports.values.noColumn"))}
+        {renderRow(defaultRow, t("imports.values.default"))}
       </ListGroup>
       {unlistedCount > 0 && (
         <Text variant="detail" tone="textSecondary">

@@ -42,6 +42,8 @@ export const exportText = {
     title: "Field reports",
     since: "From %{start}",
     until: "Up to and including %{end}",
+    createdIn: "%{period}, by date created",
+    completedIn: "%{period}, by date completed",
     issued: "Issued",
     total: "Total",
     reference: "Reference",

@@ -23,7 +23,7 @@ export const imports = {
     formatHint: "One report per row, up to %{rowLimit} rows and %{megabytes} MB.",
     coordinates: "Each row needs coordinates",
     coordinatesHint: "Latitude and longitude in degrees, such as 52.0907 and 5.1214.",
-    repeat: "No doubles",
+    repeat: "No duplicates",
     repeatHint: "Rows that you imported before are skipped.",
   },
   field: {
@@ -55,10 +55,9 @@ export const imports = {
     titleLabel: "Title for rows without one",
     defaultTitle: "Imported report",
     titleLength: "Use %{minimum} to %{maximum} characters.",
-    allRows: "All rows",
     otherRows: "Empty or other",
-    default: "default",
-    noColumn: "not in the file",
+    default: "The default",
+    noColumn: "Not in the file, so this applies to every row.",
     unrecognised: "not recognised",
     unlisted: {
       one: "1 rarer value is not listed. Unless Berm recognises it, it gets the default.",

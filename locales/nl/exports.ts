@@ -46,6 +46,8 @@ export const exportText: typeof source = {
     title: "Meldingenrapport",
     since: "Vanaf %{start}",
     until: "Tot en met %{end}",
+    createdIn: "%{period}, op melddatum",
+    completedIn: "%{period}, op gereeddatum",
     issued: "Opgemaakt",
     total: "Totaal",
     reference: "Kenmerk",

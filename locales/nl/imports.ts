@@ -59,10 +59,9 @@ export const imports: typeof source = {
     titleLabel: "Titel voor rijen zonder titel",
     defaultTitle: "Geïmporteerde melding",
     titleLength: "Gebruik %{minimum} tot %{maximum} tekens.",
-    allRows: "Alle rijen",
     otherRows: "Leeg of anders",
-    default: "standaard",
-    noColumn: "niet in het bestand",
+    default: "De standaard",
+    noColumn: "Staat niet in het bestand, dus dit geldt voor elke rij.",
     unrecognised: "niet herkend",
     unlisted: {
       one: "1 zeldzamere waarde staat er niet bij. Herkent Berm die niet, dan geldt de standaard.",

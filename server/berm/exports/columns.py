@@ -1,9 +1,10 @@
 """The columns of the CSV, XLSX and GeoJSON exports."""
 
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from dataclasses import dataclass
 from datetime import tzinfo
 from enum import Enum, auto
+from operator import itemgetter
 from typing import Any
 
 from berm.exports.labels import VALUE_LABELS, Label
@@ -50,22 +51,34 @@ COLUMNS = (
 DECIMAL_PLACES = 7
 
 
+def convert_rows(
+    rows: Iterable[Iterable[Any]], converters: Mapping[ColumnType, Callable[[Any], Any]]
+) -> Iterator[list[Any]]:
+    """Apply the converter of each column's type to its values, leaving None as it is."""
+    converter_by_index = {
+        index: converters[column.type]
+        for index, column in enumerate(COLUMNS)
+        if column.type in converters
+    }
+    for row in rows:
+        values = list(row)
+        for index, convert in converter_by_index.items():
+            if values[index] is not None:
+                values[index] = convert(values[index])
+        yield values
+
+
 def localise_rows(
     rows: Iterable[Mapping[Any, Any]], language: str, time_zone: tzinfo
 ) -> Iterator[list[Any]]:
     """Yield each row's values in the order of `COLUMNS`, in `language` and `time_zone`."""
     labels = {value: label.translate(language) for value, label in VALUE_LABELS.items()}
-
-    def localise_value(value: Any, column_type: ColumnType) -> Any:
-        if value is None or column_type is ColumnType.TEXT:
-            return value
-        if column_type is ColumnType.ENUM:
-            return labels[value]
-        if column_type is ColumnType.DECIMAL:
-            return round(value, DECIMAL_PLACES)
-        if column_type is ColumnType.DATETIME:
-            return value.astimezone(time_zone).replace(microsecond=0)
-        return value
-
-    for row in rows:
-        yield [localise_value(row[column.key], column.type) for column in COLUMNS]
+    get_values = itemgetter(*(column.key for column in COLUMNS))
+    return convert_rows(
+        map(get_values, rows),
+        {
+            ColumnType.ENUM: labels.get,
+            ColumnType.DECIMAL: lambda value: round(value, DECIMAL_PLACES),
+            ColumnType.DATETIME: lambda value: value.astimezone(time_zone).replace(microsecond=0),
+        },
+    )

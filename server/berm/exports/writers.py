@@ -8,7 +8,7 @@ from typing import Any
 import xlsxwriter  # type: ignore[import-untyped]
 from pydantic_core import to_json
 
-from berm.exports.columns import COLUMNS, DECIMAL_PLACES, ColumnType
+from berm.exports.columns import COLUMNS, DECIMAL_PLACES, ColumnType, convert_rows
 from berm.exports.formulas import escape_formula
 from berm.exports.labels import SHEET_NAME
 from berm.exports.schemas import DecimalSeparator, ExportQuery
@@ -30,24 +30,17 @@ def write_csv(rows: Rows, query: ExportQuery) -> bytes:
         text = f"{value:.{DECIMAL_PLACES}f}".rstrip("0").rstrip(".")
         return text.replace(".", ",") if uses_decimal_comma else text
 
-    formatters_by_type: dict[ColumnType, Callable[[Any], str]] = {
+    formatters: dict[ColumnType, Callable[[Any], str]] = {
         ColumnType.TEXT: escape_formula,
         ColumnType.DECIMAL: format_decimal,
         # Spreadsheet programs read a date with an offset as text.
         ColumnType.DATETIME: lambda value: str(value.replace(tzinfo=None)),
     }
-    formatters = [formatters_by_type.get(column.type, str) for column in COLUMNS]
 
     output = io.StringIO()
     writer = csv.writer(output, delimiter=";" if uses_decimal_comma else ",")
     writer.writerow(get_headers(query))
-    writer.writerows(
-        [
-            "" if value is None else format_value(value)
-            for format_value, value in zip(formatters, row, strict=True)
-        ]
-        for row in rows
-    )
+    writer.writerows(convert_rows(rows, formatters))
     return output.getvalue().encode("utf-8-sig")
 
 

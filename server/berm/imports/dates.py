@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta, tzinfo
+from functools import lru_cache
 
 from dateutil import parser
 
@@ -42,6 +43,8 @@ class BilingualParserInfo(parser.parserinfo):
 DATE_PARSER = parser.parser(BilingualParserInfo())
 
 
+# dateutil takes most of an import's time, and a column repeats its dates.
+@lru_cache(maxsize=4096)
 def parse_timestamp(text: str, is_day_first: bool, time_zone: tzinfo) -> datetime:
     """Return `text` in `time_zone`, which a text without an offset is taken to be in."""
     try:

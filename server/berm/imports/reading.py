@@ -13,7 +13,9 @@ from python_calamine import CalamineError, CalamineWorkbook, SheetVisibleEnum
 from berm.errors import ApiError, ErrorCode
 from berm.exports.formulas import unescape_formula
 
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The default rejects measurements such as "±5°" as implausible text.
+MAX_MESS_RATIO = 10
 DELIMITERS = [",", ";", "\t"]
 DIALECT_SAMPLE_LENGTH = 30_000
 MAX_EXPANDED_BYTES = 200 * 1024 * 1024
@@ -33,7 +35,9 @@ def read_sheet(content: bytes, sheet_name: str | None) -> Sheet:
 
 
 def read_csv(content: bytes) -> Iterator[list[str]]:
-    decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    decoded = charset_normalizer.from_bytes(
+        content, cp_isolation=ENCODINGS, threshold=MAX_MESS_RATIO
+    ).best()
     if decoded is None or "\x00" in (text := str(decoded)):
         raise ApiError(ErrorCode.IMPORT_UNREADABLE, "The file is neither CSV text nor a workbook")
 

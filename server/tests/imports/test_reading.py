@@ -63,6 +63,12 @@ def test_file_as_people_save_it_reads_like_the_clean_one(variant):
     assert read_without_row_numbers(VARIANTS[variant]) == read_without_row_numbers(CLEAN)
 
 
+def test_windows_1252_text_full_of_symbols_is_read():
+    [report] = read_reports("Title,Lat,Lng\n±5° ±5° ±5° ±5° ½ ½,52,5\n".encode("cp1252"))
+
+    assert report["title"] == "±5° ±5° ±5° ±5° ½ ½"
+
+
 def test_row_numbers_count_title_and_blank_rows():
     reports = read_reports("Open work\n\n" + CLEAN)
 
