@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -10,15 +11,17 @@ type PhotoImageProps = {
   /** Loads the full image over the thumbnail, which stays as the fallback offline. */
   isFullSize?: boolean;
   contentFit?: "cover" | "contain";
+  /** Shows until the image covers it; an icon by default. */
+  placeholder?: ReactNode;
   style: StyleProp<ViewStyle>;
 };
 
-export function PhotoImage({ photo, isFullSize, contentFit, style }: PhotoImageProps) {
+export function PhotoImage({ photo, isFullSize, contentFit, placeholder, style }: PhotoImageProps) {
   const thumbnail = usePhotoSource(photo, "thumbnail");
   const full = usePhotoSource(isFullSize && !photo.localPath ? photo : null, "full");
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      <Icon name="image-outline" size={28} tone="textSecondary" />
+      {placeholder ?? <Icon name="image-outline" size={28} tone="textSecondary" />}
       {[thumbnail, full].map(
         ({ source, onError }, index) =>
           source && (

@@ -39,7 +39,9 @@ export function FactTile({ label, value, tone, onPress }: FactTileProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    // Two tiles stack on a 320 dp screen.
+    flexBasis: 140,
     paddingHorizontal: 12,
     paddingVertical: SPACING.list,
     borderRadius: RADII.card,

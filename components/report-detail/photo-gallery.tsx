@@ -5,8 +5,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, Gallery, type GalleryRefType } from "react-native-zoom-toolkit";
 
-import { GalleryButton } from "@/components/report-detail/gallery-button";
 import { PhotoImage } from "@/components/photos/photo-image";
+import { GalleryButton } from "@/components/report-detail/gallery-button";
+import { GalleryPlaceholder } from "@/components/report-detail/gallery-placeholder";
 import { PhotoRemovalSheet } from "@/components/report-detail/photo-removal-sheet";
 import { Text } from "@/components/ui/text";
 import { INK } from "@/constants/colors";
@@ -43,6 +44,7 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
     <PhotoImage
       photo={item}
       isFullSize
+      placeholder={<GalleryPlaceholder />}
       style={fitContainer(item.width / item.height, windowSize)}
     />
   );

@@ -80,4 +80,6 @@ export function ScheduleTiles({ report }: { report: Report }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: SPACING.inline } });
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
+});

@@ -88,6 +88,7 @@ export const detail = {
   photos: {
     gallery: "Photos",
     position: "Photo %{number} of %{total}",
+    offline: "This photo is not on your phone yet. It loads when you have signal.",
     previous: "Previous photo",
     next: "Next photo",
     stage: { before: "Before", after: "After" },

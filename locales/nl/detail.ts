@@ -14,7 +14,7 @@ export const detail: typeof source = {
     action: "Ga terug",
   },
   action: {
-    inspect: "Geïnspecteerd",
+    inspect: "Inspectie klaar",
     plan: "Inplannen",
     start: "Werk starten",
     complete: "Gereed melden",
@@ -92,6 +92,7 @@ export const detail: typeof source = {
   photos: {
     gallery: "Foto's",
     position: "Foto %{number} van %{total}",
+    offline: "Deze foto staat nog niet op je telefoon. Hij wordt geladen zodra je bereik hebt.",
     previous: "Vorige foto",
     next: "Volgende foto",
     stage: { before: "Voor", after: "Na" },

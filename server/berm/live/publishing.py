@@ -3,13 +3,14 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.activity.schemas import ActivityEventResponse
 from berm.schemas import ResponseModel
 
 CHANNEL = "berm_live"
+NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 class Resource(StrEnum):
@@ -42,4 +43,4 @@ async def publish_change(
     """PostgreSQL delivers the message when `session` commits, and drops it on rollback."""
     message = LiveMessage(resources=list(resources), event=event)
     envelope = LiveEnvelope(org_id=org_id, message=message)
-    await session.execute(select(func.pg_notify(CHANNEL, envelope.model_dump_json())))
+    await session.execute(NOTIFY, {"payload": envelope.model_dump_json()})
