@@ -8,11 +8,11 @@ import { Touchable } from "@/components/ui/touchable";
 import { DARK_COLORS, INK } from "@/constants/colors";
 import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET } from "@/constants/layout";
 
-function createToastRenderer(icon: IconName, iconColor: string) {
+function createToastRenderer(icon: IconName, iconColor: string, width: "narrow" | "wide" = "wide") {
   return function renderToast({ text1, isVisible, hide }: ToastConfigParams<unknown>) {
     if (!isVisible) return null;
     return (
-      <Touchable role="alert" onPress={() => hide()} style={styles.toast}>
+      <Touchable role="alert" onPress={() => hide()} style={[styles.toast, styles[width]]}>
         <Icon name={icon} size={22} color={iconColor} />
         <Text variant="control" color={INK.text} style={styles.message}>
           {text1}
@@ -23,7 +23,7 @@ function createToastRenderer(icon: IconName, iconColor: string) {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: createToastRenderer("checkmark-circle", INK.accent),
+  success: createToastRenderer("checkmark-circle", INK.accent, "narrow"),
   info: createToastRenderer("information-circle", DARK_COLORS.warning),
   error: createToastRenderer("alert-circle", DARK_COLORS.error),
 };
@@ -35,8 +35,6 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   toast: {
     minHeight: TOUCH_TARGET,
-    // Leaves the header's outer buttons reachable while a toast shows.
-    marginHorizontal: SPACING.screen + TOUCH_TARGET + 4,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.list,
@@ -46,5 +44,8 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.inset,
     boxShadow: FLOATING_SHADOW,
   },
+  // A short confirmation leaves the header's outer buttons reachable; a sentence needs the width.
+  narrow: { marginHorizontal: SPACING.screen + TOUCH_TARGET + 4 },
+  wide: { marginHorizontal: SPACING.screen },
   message: { flexShrink: 1 },
 });
