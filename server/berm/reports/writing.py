@@ -66,14 +66,15 @@ async def begin_write(
 
 def add_receipt(
     session: AsyncSession,
-    write: ReportWrite,
+    report: Report,
+    client_id: UUID,
     notices: Sequence[WriteNotice],
     removed_photo_id: UUID | None = None,
 ) -> None:
     receipt = WriteReceipt(
-        org_id=write.organisation.id,
-        client_id=write.client_id,
-        report_id=write.report.id,
+        org_id=report.org_id,
+        client_id=client_id,
+        report_id=report.id,
         notices=[notice.model_dump(mode="json") for notice in notices],
         removed_photo_id=removed_photo_id,
     )
@@ -92,7 +93,7 @@ async def finish_write(
     report = write.report
     report.version = allocate_report_versions(write.organisation, 1)[0]
     report.updated_at = max(report.updated_at, at)
-    add_receipt(session, write, notices, removed_photo_id)
+    add_receipt(session, report, write.client_id, notices, removed_photo_id)
     await session.flush()
     await publish_change(session, report.org_id, Resource.REPORTS, event=event)
     return await read_write_result(session, report.org_id, report.id, notices)

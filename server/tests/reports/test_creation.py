@@ -49,6 +49,15 @@ async def test_20_parallel_creations_with_one_client_id_make_one_report(api):
     assert len((await api.get_feed())["items"]) == 1
 
 
+async def test_parallel_retries_use_up_no_report_numbers(api):
+    client_id = uuid4()
+    await asyncio.gather(*(api.create_report(clientId=client_id) for _ in range(20)))
+
+    response = await api.create_report()
+
+    assert response.json()["number"] == 2
+
+
 @pytest.mark.parametrize(
     ("role", "expected_status"),
     [("manager", 201), ("inspector", 201), ("planner", 201), ("field", 201), ("viewer", 403)],
