@@ -9,6 +9,7 @@ from berm.access.permissions import Role
 from berm.accounts.schemas import TokenPair
 from berm.accounts.sign_ins import get_or_create_account, start_sign_in
 from berm.context import Context, Now, Session
+from berm.live.publishing import Resource, publish_change
 from berm.members.models import User
 from berm.organisations.models import Organisation
 from berm.reports.enums import PhotoStage
@@ -51,6 +52,7 @@ async def create_member(org_id: UUID, request: MemberRequest, session: Session) 
     organisation = await session.get_one(Organisation, org_id)
     email = f"{request.role}-{uuid4().hex[:8]}@example.com"
     user = await insert_member(session, organisation, email, request.display_name, request.role)
+    await publish_change(session, org_id, Resource.MEMBERS)
     return FixtureMember.model_validate(user)
 
 
