@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
   },
   titles: { flex: 1 },
-  stackTitle: { flex: 1, marginLeft: 4, fontSize: 20, lineHeight: 24 },
+  stackTitle: { flex: 1, minWidth: 0, marginLeft: 4, fontSize: 20, lineHeight: 24 },
 });
