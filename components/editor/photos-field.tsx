@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormState } from "react-hook-form";
-import { ActivityIndicator, Keyboard, View } from "react-native";
+import { ActivityIndicator, Keyboard, useWindowDimensions, View } from "react-native";
 
 import { PhotoSheet } from "@/components/editor/photo-sheet";
 import { useEditorPhotos } from "@/components/editor/use-editor-photos";
@@ -16,7 +16,14 @@ import type { ReportForm } from "@/hooks/use-report-form";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
-const TILE_SIZE = 80;
+const MIN_TILE_SIZE = 80;
+
+/** The width at which whole columns fill the screen. */
+function useTileWidth(): number {
+  const rowWidth = useWindowDimensions().width - 2 * SPACING.screen + SPACING.inline;
+  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + SPACING.inline));
+  return Math.floor(rowWidth / columnCount) - SPACING.inline;
+}
 
 type PhotosFieldProps = { form: ReportForm; storedPhotos: ReportPhoto[] };
 
@@ -24,6 +31,7 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
   const t = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const width = useTileWidth();
   const { errors } = useFormState({ control: form.control, name: "addedPhotos" });
   const { photos, freeSlotCount, addPhotos, capture } = useEditorPhotos(form, storedPhotos);
   const [openPhotoNumber, setOpenPhotoNumber] = useState<number | null>(null);
@@ -43,10 +51,15 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
           aria-label={`${t("editor.photos.take")}, ${counts.count}/${counts.max}`}
           disabled={!canAdd}
           onPress={() => addPhotos("camera")}
-          style={[styles.action, styles.cameraAction]}
+          style={[styles.action, styles.cameraAction, { width }]}
         >
           <Icon name="camera" size={24} color={colors.onPrimaryTint} />
-          <Text variant="metaStrong" color={colors.onPrimaryTint} maxFontSizeMultiplier={1.5}>
+          <Text
+            variant="metaStrong"
+            color={colors.onPrimaryTint}
+            maxFontSizeMultiplier={1.3}
+            style={styles.label}
+          >
             {t("editor.photos.takeCount", counts)}
           </Text>
         </Touchable>
@@ -54,10 +67,10 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
           aria-label={t("editor.photos.choose")}
           disabled={!canAdd}
           onPress={() => addPhotos("gallery")}
-          style={styles.action}
+          style={[styles.action, { width }]}
         >
           <Icon name="images-outline" size={22} />
-          <Text variant="metaStrong" maxFontSizeMultiplier={1.5}>
+          <Text variant="metaStrong" maxFontSizeMultiplier={1.3} style={styles.label}>
             {t("editor.photos.gallery")}
           </Text>
         </Touchable>
@@ -67,11 +80,11 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
             aria-label={t("editor.photos.photo", { number: index + 1 })}
             onPress={() => openPhotoSheet(index + 1)}
           >
-            <PhotoImage photo={photo} style={styles.tile} />
+            <PhotoImage photo={photo} style={[styles.tile, { width }]} />
           </Touchable>
         ))}
         {capture.isCapturing && (
-          <View style={[styles.action, styles.tile]}>
+          <View style={[styles.action, { width }]}>
             <ActivityIndicator aria-label={t("common.loading")} color={colors.primary} />
           </View>
         )}
@@ -96,24 +109,22 @@ export function PhotosField({ form, storedPhotos }: PhotosFieldProps) {
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    height: MIN_TILE_SIZE,
     borderRadius: RADII.button,
     backgroundColor: colors.inset,
   },
   action: {
-    minHeight: TILE_SIZE,
+    minHeight: MIN_TILE_SIZE,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,
-    paddingHorizontal: SPACING.list,
     borderRadius: RADII.button,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  label: { textAlign: "center" },
   cameraAction: {
-    minWidth: 98,
     borderStyle: "dashed",
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
