@@ -6,7 +6,8 @@ const APP_ID = process.env.APP_ID ?? "com.berm.app";
 const BUILD_NUMBER = Number(process.env.BUILD_NUMBER ?? 1);
 // The Maps SDK crashes when the manifest has no key, and only withholds the map for an invalid one.
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY ?? "unset";
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICE_INFO_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICE_INFO_PLIST = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 const EMERALD = "#047857";
 const hasFirebase = Boolean(GOOGLE_SERVICES_JSON || GOOGLE_SERVICE_INFO_PLIST);

@@ -17,22 +17,29 @@ const LAYERS = [
   "locales",
 ];
 const TEST_FILES = ["**/*.test.{ts,tsx}"];
+const NATIVE_ADAPTERS = {
+  group: ["@/device/native/*"],
+  message: "Only the entry points import native adapters.",
+};
 
 function restrictLayerImports(layer, index) {
   const patterns = [
     { group: ["@/dev/*", "@/e2e/*"], message: "Only dev/ and tests import development code." },
-    { group: ["@/device/native/*"], message: "Only the entry points import native adapters." },
     { group: ["../*"], message: "Import other directories through the @/ alias." },
     ...LAYERS.slice(0, index).map((upperLayer) => ({
       group: [`@/${upperLayer}/*`],
       message: `${layer}/ is below ${upperLayer}/ and must not import it.`,
     })),
   ];
-  return {
-    files: [`${layer}/**`],
+  const restrictImports = (directory, directoryPatterns) => ({
+    files: [`${directory}/**`],
     ignores: TEST_FILES,
-    rules: { "no-restricted-imports": ["error", { patterns }] },
-  };
+    rules: { "no-restricted-imports": ["error", { patterns: directoryPatterns }] },
+  });
+  return [
+    restrictImports(layer, [...patterns, NATIVE_ADAPTERS]),
+    ...(layer === "device" ? [restrictImports("device/native", patterns)] : []),
+  ];
 }
 
 module.exports = defineConfig([
@@ -54,5 +61,5 @@ module.exports = defineConfig([
     },
   },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
-  ...LAYERS.map(restrictLayerImports),
+  ...LAYERS.flatMap(restrictLayerImports),
 ]);

@@ -12,12 +12,10 @@ function removeMessage(error: unknown): Error {
 export function createCrashReporter(hasFirebase: boolean): CrashReporter {
   if (!hasFirebase) return { recordError: (error) => console.error(error) };
 
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- A build without Firebase's files does not link the native module that this import needs.
-  const {
-    getCrashlytics,
-    recordError,
-  }: typeof Crashlytics = require("@react-native-firebase/crashlytics");
+  // A static import would also run in a build that does not link the native module.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const library: typeof Crashlytics = require("@react-native-firebase/crashlytics");
   // Creating the instance also installs the handler for uncaught errors.
-  const crashlytics = getCrashlytics();
-  return { recordError: (error) => recordError(crashlytics, removeMessage(error)) };
+  const crashlytics = library.getCrashlytics();
+  return { recordError: (error) => library.recordError(crashlytics, removeMessage(error)) };
 }
