@@ -30,6 +30,7 @@ from dev.databases import (
 from dev.seed.demo import format_test_logins, seed_demo_once
 
 DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
+WORKER_SHUTDOWN_TIMEOUT_SECONDS = 15
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -108,6 +109,11 @@ def run_worker() -> Iterator[None]:
             yield
         finally:
             worker.terminate()
+            try:
+                worker.wait(WORKER_SHUTDOWN_TIMEOUT_SECONDS)
+            except subprocess.TimeoutExpired:
+                # Celery can hang when it is signalled during its start.
+                worker.kill()
 
 
 def run_backend() -> None:
