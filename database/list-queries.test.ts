@@ -19,7 +19,7 @@ async function listNumbers(
     reports.map((report, index) => buildDocument({ number: index + 1, ...report })),
   );
   const summaries = await database.read((connection) =>
-    selectSummaries(connection, CONTEXT, { filter, sort, offset: 0, limit: 50 }),
+    selectSummaries(connection, CONTEXT, { filter, sort, limit: 50 }),
   );
   return summaries.map((summary) => summary.number);
 }

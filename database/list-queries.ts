@@ -4,7 +4,7 @@ import type { SqliteConnection } from "@/device/sqlite";
 import type { ReportSummary } from "@/domain/report";
 import type { ReportFilter, ReportSort } from "@/domain/report-filter";
 
-export type ListQuery = { filter: ReportFilter; sort: ReportSort; offset: number; limit: number };
+export type ListQuery = { filter: ReportFilter; sort: ReportSort; limit: number };
 
 export async function countReports(
   connection: SqliteConnection,
@@ -22,14 +22,14 @@ export async function countReports(
 export async function selectSummaries(
   connection: SqliteConnection,
   context: FilterContext,
-  { filter, sort, offset, limit }: ListQuery,
+  { filter, sort, limit }: ListQuery,
 ): Promise<ReportSummary[]> {
   const condition = buildCondition(filter, context);
   const order = buildOrder(filter, sort);
   const rows = await connection.selectAll<SummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} FROM summaries WHERE ${condition.sql}
-     ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
-    [...condition.parameters, ...order.parameters, limit, offset],
+     ORDER BY ${order.sql} LIMIT ?`,
+    [...condition.parameters, ...order.parameters, limit],
   );
   return rows.map(toSummary);
 }

@@ -8,58 +8,45 @@ import { useMemberSession } from "@/hooks/use-member-session";
 import { useFilterContext, useReplicaQuery } from "@/hooks/use-replica-query";
 
 const PAGE_SIZE = 50;
-const MAX_WINDOW_SIZE = 1000;
-const FIRST_WINDOW = { offset: 0, limit: PAGE_SIZE };
 const NO_REPORTS: ReportSummary[] = [];
 
 export type ReportList = {
-  /** A window of at most 1,000 rows, which `loadNext` and `loadPrevious` move. */
+  /** The rows up to where the user has scrolled, so memory does not depend on `totalCount`. */
   reports: ReportSummary[];
   totalCount: number;
-  /** True once the window has reached its size limit, so that paging drops rows at one end. */
-  isWindowed: boolean;
   /** True until the first local read ends. For the first download, see `useSyncStatus`. */
   isLoading: boolean;
   error: Error | null;
   /** For the list's `onEndReached`. */
   loadNext: () => void;
-  /** For the list's `onStartReached`. */
-  loadPrevious: () => void;
 };
 
 export function useReportList(filter: ReportFilter, sort: ReportSort): ReportList {
   const context = useFilterContext();
   // The origin is left out, so that a new GPS fix does not reset the scroll position.
   const listKey = hashKey([filter, sort.by]);
-  const [position, setPosition] = useState({ listKey, ...FIRST_WINDOW });
-  if (position.listKey !== listKey) setPosition({ listKey, ...FIRST_WINDOW });
-  const { offset, limit } = position;
+  const [paging, setPaging] = useState({ listKey, limit: PAGE_SIZE });
+  if (paging.listKey !== listKey) setPaging({ listKey, limit: PAGE_SIZE });
+  const { limit } = paging;
 
+  // One query for all pages: separate ones could repeat or skip a report that moves between them.
   const { data, error, isPending, isPlaceholderData } = useReplicaQuery({
-    key: ["list", context, filter, sort, offset, limit],
+    key: ["list", context, filter, sort, limit],
     read: async (connection) => ({
-      reports: await selectSummaries(connection, context, { filter, sort, offset, limit }),
+      reports: await selectSummaries(connection, context, { filter, sort, limit }),
       totalCount: await countReports(connection, context, filter),
     }),
   });
   const totalCount = data?.totalCount ?? 0;
-  // A bulk change can shrink the list to end before the window.
-  if (offset > 0 && offset >= totalCount) setPosition({ listKey, ...FIRST_WINDOW });
 
   return {
     reports: data?.reports ?? NO_REPORTS,
     totalCount,
-    isWindowed: limit >= MAX_WINDOW_SIZE,
     isLoading: isPending,
     error,
     loadNext() {
-      if (isPlaceholderData || offset + limit >= totalCount) return;
-      if (limit < MAX_WINDOW_SIZE) setPosition({ ...position, limit: limit + PAGE_SIZE });
-      else setPosition({ ...position, offset: offset + PAGE_SIZE });
-    },
-    loadPrevious() {
-      if (!isPlaceholderData && offset > 0)
-        setPosition({ ...position, offset: offset - PAGE_SIZE });
+      if (!isPlaceholderData && limit < totalCount)
+        setPaging({ listKey, limit: limit + PAGE_SIZE });
     },
   };
 }
@@ -73,7 +60,7 @@ export function useReportSummaries(
   const context = useFilterContext();
   return useReplicaQuery({
     key: ["summaries", context, filter, sort, limit],
-    read: (connection) => selectSummaries(connection, context, { filter, sort, offset: 0, limit }),
+    read: (connection) => selectSummaries(connection, context, { filter, sort, limit }),
   });
 }
 
@@ -94,7 +81,5 @@ export function useReportReader(): (
   const { database } = useMemberSession();
   const context = useFilterContext();
   return (filter, sort, limit) =>
-    database.read((connection) =>
-      selectSummaries(connection, context, { filter, sort, offset: 0, limit }),
-    );
+    database.read((connection) => selectSummaries(connection, context, { filter, sort, limit }));
 }

@@ -72,9 +72,8 @@ export function ReportList({
       keyExtractor={(report) => report.clientId}
       onEndReached={list.loadNext}
       onEndReachedThreshold={2}
-      onStartReached={list.loadPrevious}
-      // Only a moved window needs its rows anchored; at the top, a new report must come into view.
-      maintainVisibleContentPosition={{ disabled: !list.isWindowed }}
+      // Anchoring would keep a new report above the top edge, out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={<PullToRefresh onRefresh={refresh} />}

@@ -75,7 +75,9 @@ export async function expectEachActionAppliedOnceOrRefused(
   for (const saved of savedActions) {
     const { action, marker, phone } = saved;
     if (action === "photo" && removals.some((removal) => removal.marker === marker)) continue;
-    const isShownAsRefused = JSON.stringify(await phone.getOutbox()).includes(marker);
+    const isShownAsRefused = (await phone.getOutbox()).some(
+      ({ clientId, payload }) => clientId === marker || Object.values(payload).includes(marker),
+    );
     // A refused edit can share its report with a superseded one, whose notice would count for both.
     if (action === "edit" && isShownAsRefused) continue;
     expect({ action, applicationCount: countApplications(saved, documents) }).toEqual({
