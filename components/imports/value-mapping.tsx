@@ -46,8 +46,7 @@ export function ValueMapping({ field, choices, draft, onChange }: ValueMappingPr
         icon={isRecognised ? choice?.icon : "help"}
         tint={isRecognised ? choice?.tint : "amber"}
         title={row.title}
-        description={description}
-        value={`→ ${choice?.label}`}
+        description={`→ ${choice?.label} · ${description}`}
         onPress={() => setSelection(row)}
       />
     );

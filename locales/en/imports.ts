@@ -56,7 +56,7 @@ export const imports = {
     defaultTitle: "Imported report",
     titleLength: "Use %{minimum} to %{maximum} characters.",
     otherRows: "Empty or other",
-    default: "The default",
+    default: "default",
     noColumn: "Not in the file, so this applies to every row.",
     unrecognised: "not recognised",
     unlisted: {

@@ -60,7 +60,7 @@ export const imports: typeof source = {
     defaultTitle: "Geïmporteerde melding",
     titleLength: "Gebruik %{minimum} tot %{maximum} tekens.",
     otherRows: "Leeg of anders",
-    default: "De standaard",
+    default: "standaard",
     noColumn: "Staat niet in het bestand, dus dit geldt voor elke rij.",
     unrecognised: "niet herkend",
     unlisted: {
