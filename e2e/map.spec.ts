@@ -141,7 +141,7 @@ test("the card reaches a report that lies under another", async ({ organisation,
 
   await page.getByRole("button", { name: "Next at this spot · 2 of 2" }).click();
 
-  await expect(page.getByText("Loose paver").filter({ visible: true })).toBeVisible();
+  await expect(page.getByText("Loose paver", { exact: true })).toBeVisible();
 });
 
 test("My location moves the map to the phone", async ({ organisation, openPhone }) => {
