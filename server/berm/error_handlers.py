@@ -6,8 +6,9 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import JsonValue
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, NoResultFound, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
 from berm.errors import ApiError, ErrorCode, ErrorResponse
@@ -63,4 +64,14 @@ def register_error_handlers(app: FastAPI) -> None:
         logger.warning("Database unavailable: %s", error)
         return build_error_response(
             ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The database is busy or unreachable; retry")
+        )
+
+    @app.exception_handler(IntegrityError)
+    @app.exception_handler(NoResultFound)
+    @app.exception_handler(StaleDataError)
+    async def handle_concurrent_deletion(_request: Request, error: Exception) -> JSONResponse:
+        # The caller's account or organisation was deleted after authentication. The retry gets 401.
+        logger.error("A row changed during a request", exc_info=error)
+        return build_error_response(
+            ApiError(ErrorCode.SERVICE_UNAVAILABLE, "A record changed during the request; retry")
         )

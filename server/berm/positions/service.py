@@ -39,7 +39,7 @@ async def store_position(
 ) -> None:
     # Both locks order this write against a request that turns a switch off and deletes the row.
     organisation = await lock_organisation(session, user.org_id)
-    await session.refresh(user, with_for_update={"read": True})
+    await session.get_one(User, user.id, with_for_update={"read": True}, populate_existing=True)
     is_sharing = user.share_location and user.status == MemberStatus.ACTIVE
     if not (organisation.location_sharing and is_sharing):
         raise ApiError(
