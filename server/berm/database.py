@@ -12,6 +12,9 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from berm.settings import DatabaseSettings
 
 LOCK_TIMEOUT_MS = 5000
+CONNECT_TIMEOUT_SECONDS = 5
+# Shorter than the app's request timeout, so that an overloaded process drops abandoned work.
+POOL_TIMEOUT_SECONDS = 10
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 OrganisationKey = Annotated[UUID, mapped_column(ForeignKey("organisations.id", ondelete="CASCADE"))]
@@ -45,9 +48,13 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         settings.sqlalchemy_url,
         pool_size=10,
         max_overflow=5,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Replaces the connections that a PostgreSQL restart has closed.
         pool_pre_ping=True,
         # Parameters hold positions and message bodies, which must not reach the log.
         hide_parameters=True,
-        connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC"},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC",
+        },
     )

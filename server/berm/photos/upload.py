@@ -34,6 +34,8 @@ async def upload_photo(
         return result
     check_permission(user, Permission.CONTRIBUTE)
 
+    # Returns the connection to the pool while the image waits for a decoder.
+    await session.commit()
     content = await request.file.read()
     stored = await run_in_threadpool(store_photo_files, media_directory, user.org_id, content)
     is_referenced = False

@@ -2,8 +2,11 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from berm.organisations.models import Organisation
+from berm.organisations.updating import store_logo_file
 from berm.photos.files import store_photo_files
 from berm.photos.orphans import delete_orphan_files
+from tests.accounts.helpers import list_rows
 from tests.photos.images import create_image
 
 
@@ -31,3 +34,15 @@ async def test_the_files_of_a_stored_photo_are_kept(api, report, context, list_f
     await delete_orphans_after(context, timedelta(days=365))
 
     assert len(list_files()) == 2
+
+
+async def test_only_the_current_logo_is_kept(client, context, admin, organisation):
+    media_directory = context.settings.media_directory
+    store_logo_file(media_directory, organisation.id, create_image())
+    await client.put("/organisation/logo", files={"file": create_image()}, headers=admin.headers)
+
+    await delete_orphans_after(context, timedelta(days=8))
+
+    [organisation] = await list_rows(context, Organisation)
+    remaining_paths = list((media_directory / str(organisation.id)).glob("logos/*"))
+    assert remaining_paths == [media_directory / organisation.logo_path]
