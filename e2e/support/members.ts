@@ -70,6 +70,14 @@ export async function createOrganisation(
   return { id, name, admin: await addMember("admin"), addMember };
 }
 
+/** Generates 40 projects, 60 members and `reportCount` reports, and returns the members. */
+export function createLargeOrganisation(
+  apiUrl: string,
+  reportCount: number,
+): Promise<MemberIdentity[]> {
+  return postFixture(apiUrl, "/large-organisations", { reportCount });
+}
+
 /** Returns a member of the demo organisation, which all tests share: read, and do not write. */
 export async function getDemoMember(apiUrl: string, role: Role): Promise<TestMember> {
   return signInMember(apiUrl, await postFixture(apiUrl, `/demo-members/${role}`));

@@ -17,6 +17,7 @@ from berm.schemas import RequestModel, ResponseModel
 from dev.members import insert_member, insert_organisation
 from dev.seed.content import WORK_TYPES
 from dev.seed.demo import get_demo_email, seed_demo_once
+from dev.seed.large_organisation import seed_large_organisation
 from dev.seed.scenes import render_photo
 
 router = APIRouter()
@@ -29,6 +30,10 @@ class OrganisationRequest(RequestModel):
 class MemberRequest(RequestModel):
     role: Role
     display_name: str
+
+
+class LargeOrganisationRequest(RequestModel):
+    report_count: int
 
 
 class SignInRequest(RequestModel):
@@ -64,6 +69,17 @@ async def get_demo_member(
     await seed_demo_once(session, context.settings.media_directory, now)
     users = await session.scalars(select(User).where(User.email == get_demo_email(role)))
     return FixtureMember.model_validate(users.one())
+
+
+@router.post("/large-organisations")
+async def create_large_organisation(
+    request: LargeOrganisationRequest, context: Context, now: Now
+) -> list[FixtureMember]:
+    media_directory = context.settings.media_directory
+    members = await seed_large_organisation(
+        context.engine, media_directory, now, request.report_count, has_children=True
+    )
+    return [FixtureMember.model_validate(member) for member in members]
 
 
 @router.post("/sign-ins")
