@@ -5,13 +5,7 @@ import type { FeedPage } from "@/api/reports";
 import { createInMemoryServer } from "@/dev/in-memory-server/server";
 import { buildFields } from "@/dev/testing/report-builders";
 import { launchTestPhone, type TestPhone, type TestPhoneOptions } from "@/dev/testing/test-phone";
-import {
-  type Backend,
-  BACKEND_START_TIMEOUT_MS,
-  isBackendRunning,
-  startBackend,
-} from "@/e2e/support/backend";
-import { API_URL } from "@/e2e/support/environment";
+import { type Backend, BACKEND_START_TIMEOUT_MS, reuseOrStartBackend } from "@/e2e/support/backend";
 import { createOrganisation, createSignIn } from "@/e2e/support/members";
 import { getData } from "@/e2e/support/records";
 import { performStep, recoverPhone, type SavedAction } from "@/e2e/sync-property/actions";
@@ -101,8 +95,9 @@ describe("three phones converge, and each saved action is applied once or shown 
   test(
     "on the real server",
     async () => {
-      if (!(await isBackendRunning(API_URL))) backend = await startBackend();
-      await checkProperty(() => createRealTeam(backend?.apiUrl ?? API_URL));
+      backend = await reuseOrStartBackend();
+      const { apiUrl } = backend;
+      await checkProperty(() => createRealTeam(apiUrl));
     },
     TIMEOUT_MS,
   );

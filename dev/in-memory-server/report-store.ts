@@ -1,19 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import type { FeedPage, FeedQuery, WriteResult } from "@/api/reports";
+import { getById } from "@/dev/in-memory-server/refusal";
 import { buildDocument } from "@/dev/testing/report-builders";
 import type { ReportDocument } from "@/domain/report";
 
-export class Refusal extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: string,
-  ) {
-    super(code);
-  }
-}
-
-export type ReportStore = ReturnType<typeof createReportStore>;
 export type WriteNotices = WriteResult["notices"];
 
 /** One organisation's reports, with the version counter and the receipts of applied writes. */
@@ -25,14 +16,9 @@ export function createReportStore() {
 
   return {
     /** Includes removed photos, whose repeated removal succeeds. */
-    reportIdsByPhoto: new Map<string | undefined, string>(),
+    uploadedPhotos: [] as ReportDocument["photos"],
     getReports: () => reports,
-
-    getReport(id: string | undefined): ReportDocument {
-      const report = reports.find((candidate) => candidate.id === id);
-      if (!report) throw new Refusal(404, "not_found");
-      return report;
-    },
+    getReport: (id: string) => getById(reports, id),
 
     addReport(fields: Partial<ReportDocument> = {}): ReportDocument {
       const report = buildDocument({

@@ -4,6 +4,7 @@ import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { API_URL } from "@/e2e/support/environment";
 import {
   hasServerPackages,
   MISSING_PACKAGES_MESSAGE,
@@ -56,4 +57,10 @@ export async function startBackend(ports?: BackendPorts): Promise<Backend> {
     await sleep(POLL_INTERVAL_MS);
   }
   return { apiUrl, stop };
+}
+
+/** Returns the backend of `npm run e2e:backend`, which `stop` leaves running, or else a new one. */
+export async function reuseOrStartBackend(): Promise<Backend> {
+  if (!(await isBackendRunning(API_URL))) return startBackend();
+  return { apiUrl: API_URL, stop: async () => undefined };
 }
