@@ -18,6 +18,14 @@ test("stores a file under the document directory, creating its directories", asy
   expect([...(await new File(Paths.document, "photos/member/a.jpg").bytes())]).toEqual([1, 2]);
 });
 
+test("keeps a stored file when the system clears the cache directory", async () => {
+  await storeFile("photos/a.jpg", [7]);
+
+  Paths.cache.list().forEach((entry) => entry.delete());
+
+  expect([...(await new File(files.getUri("photos/a.jpg")).bytes())]).toEqual([7]);
+});
+
 test("replaces a stored file", async () => {
   await storeFile("photos/a.jpg", [1]);
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, func, literal, select, union, update
+from sqlalchemy import ARRAY, Uuid, func, literal, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.members.models import MemberStatus, User
@@ -19,13 +19,14 @@ AUTHOR_COLUMNS = (
 )
 
 
-async def list_referencing_report_ids(session: AsyncSession, user: User) -> Sequence[UUID]:
+async def find_next_batch(session: AsyncSession, user: User) -> Sequence[UUID]:
+    """Return the id of a report once for each row that names `user`."""
     is_named = (Report.created_by == user.id) | (Report.assignee_id == user.id)
     report_ids = await session.scalars(
-        union(
+        union_all(
             select(Report.id).where(Report.org_id == user.org_id, is_named),
             *(select(model.report_id).where(author == user.id) for model, author in AUTHOR_COLUMNS),
-        )
+        ).limit(BATCH_SIZE)
     )
     return report_ids.all()
 
@@ -60,10 +61,11 @@ async def anonymise_batch(session: AsyncSession, user: User, report_ids: Sequenc
 
 async def anonymise_reports(session: AsyncSession, user: User) -> None:
     """Commit after each batch if there are several. A repeated call resumes the work."""
-    report_ids = await list_referencing_report_ids(session, user)
-    for start in range(0, len(report_ids), BATCH_SIZE):
-        await anonymise_batch(session, user, report_ids[start : start + BATCH_SIZE])
-        if len(report_ids) > BATCH_SIZE:
+    is_large = False
+    while report_ids := await find_next_batch(session, user):
+        await anonymise_batch(session, user, list(set(report_ids)))
+        is_large = is_large or len(report_ids) == BATCH_SIZE
+        if is_large:
             # While the lock is released, `user` must not write, be assigned or count as an admin.
             user.status = MemberStatus.DISABLED
             await session.commit()

@@ -1,5 +1,6 @@
 """The server's side of push."""
 
+import logging
 from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
@@ -10,6 +11,9 @@ from pydantic import AnyHttpUrl
 from berm.schemas import ResponseModel
 
 RELAY_TIMEOUT_SECONDS = 10
+
+# At level INFO, httpx logs each request's URL, which holds the relay's credentials.
+logging.getLogger("httpx").setLevel(logging.WARNING)
 
 
 class PushMessage(ResponseModel):

@@ -1,4 +1,5 @@
 import json
+import logging
 import threading
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from uuid import uuid4
@@ -103,6 +104,14 @@ async def test_relay_receives_the_message_as_json(relay):
             "reportId": str(MESSAGE.report_id),
         }
     ]
+
+
+async def test_relay_url_is_not_logged(relay, caplog):
+    caplog.set_level(logging.INFO)
+
+    await relay.gateway.send(MESSAGE)
+
+    assert str(relay.gateway.relay_url) not in caplog.text
 
 
 async def test_relay_error_fails_the_attempt(relay):

@@ -76,6 +76,19 @@ async def test_two_admins_removing_each_other_leave_one(
     assert len(await list_active_admins(context)) == 1
 
 
+async def test_one_admin_remains_when_a_deletion_overlaps_a_demotion(
+    client, context, factory, organisation, admin
+):
+    other_admin = await factory.create_member(organisation, "admin")
+
+    await asyncio.gather(
+        client.delete("/me", headers=other_admin.headers),
+        patch_member(client, admin, admin, role="manager"),
+    )
+
+    assert len(await list_active_admins(context)) == 1
+
+
 async def test_disabling_ends_the_access_token(client, admin, inspector):
     await patch_member(client, admin, inspector, status="disabled")
 

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import pytest
 
+from berm.photos.files import store_photo_files
 from tests.photos.images import create_image, decode_image
 from tests.reports.api import get_error
 
@@ -136,3 +137,19 @@ async def test_a_full_disk_is_retryable_and_leaves_no_row_or_file(
 
     assert get_error(response) == (503, "service_unavailable")
     assert ((await api.get_report(report))["photos"], list_files()) == ([], [])
+
+
+async def test_an_upload_holds_no_connection_while_its_image_is_decoded(
+    api, report, context, monkeypatch
+):
+    connection_counts = []
+
+    def count_connections_and_store(*arguments):
+        connection_counts.append(context.engine.pool.checkedout())
+        return store_photo_files(*arguments)
+
+    monkeypatch.setattr("berm.photos.upload.store_photo_files", count_connections_and_store)
+
+    await api.upload_photo(report)
+
+    assert connection_counts == [0]

@@ -111,6 +111,14 @@ async def test_a_report_synced_after_its_due_date_keeps_its_dates(api, clock):
     assert (report["createdAt"], report["dueDate"]) == ("2027-03-08T09:00:00Z", "2027-03-09")
 
 
+async def test_a_report_synced_after_its_due_date_is_overdue(api, clock):
+    clock.advance(timedelta(days=2))
+
+    await api.create_report(createdAt="2027-03-08T09:00:00Z", dueDate="2027-03-09")
+
+    assert (await api.get("/dashboard")).json()["counters"]["overdueCount"] == 1
+
+
 @pytest.mark.parametrize(
     ("claimed_time", "expected_time"),
     [

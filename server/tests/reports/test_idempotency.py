@@ -7,6 +7,7 @@ import pytest
 from sqlalchemy import func, select, update
 
 from berm.activity.models import ActivityEvent
+from berm.delivery.models import OutgoingPush
 from berm.members.models import User
 from berm.notifications.models import InboxItem
 from tests.reports.api import get_invalid_fields
@@ -35,10 +36,12 @@ async def send_write(request, api, admin, factory, create_api):
 
 async def count_side_effects(context):
     async with context.create_session() as session:
-        return [
+        row_counts = [
             await session.scalar(select(func.count()).select_from(model))
             for model in (ActivityEvent, InboxItem)
         ]
+        # A repeated assignment would merge into the first push instead of adding a row.
+        return [*row_counts, await session.scalar(select(func.sum(OutgoingPush.merged_count)))]
 
 
 async def test_a_retry_returns_the_unchanged_report(send_write):
@@ -49,7 +52,7 @@ async def test_a_retry_returns_the_unchanged_report(send_write):
     assert (retry_response.status_code, retry_response.json()) == (200, first_response.json())
 
 
-async def test_a_retry_adds_no_event_or_notification(send_write, context):
+async def test_a_retry_adds_no_event_inbox_item_or_push(send_write, context):
     await send_write()
     expected_counts = await count_side_effects(context)
 
