@@ -1,4 +1,4 @@
-import { normalizeSearchText } from "@/domain/search-text";
+import { matchesSearch } from "@/domain/search-text";
 import type { Schemas } from "@/domain/types";
 
 type Member = Schemas["MemberResponse"];
@@ -17,9 +17,8 @@ export function buildTeamList(
   search: string,
   getRoleLabel: (role: Member["role"]) => string,
 ): TeamListItem[] {
-  const searchText = normalizeSearchText(search.trim());
   const matches = members.filter(({ displayName, email, role }) =>
-    normalizeSearchText(`${displayName} ${email} ${getRoleLabel(role)}`).includes(searchText),
+    matchesSearch(`${displayName} ${email} ${getRoleLabel(role)}`, search),
   );
   return STATUS_ORDER.flatMap((status): TeamListItem[] => {
     const group = matches.filter((member) => member.status === status);

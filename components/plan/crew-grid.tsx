@@ -14,7 +14,7 @@ import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
-import { normalizeSearchText } from "@/domain/search-text";
+import { matchesSearch } from "@/domain/search-text";
 import type { IsoDate } from "@/domain/types";
 import { buildCrewRows, type CrewRow, listWeekDays } from "@/domain/week-plan";
 import { useFormatters } from "@/hooks/use-formatters";
@@ -61,7 +61,6 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
   const rows = buildCrewRows(assignableMembers, workload.data, days);
   const getName = ({ assigneeId }: CrewRow) =>
     assigneeId ? getMemberName(assigneeId) : t("common.unassigned");
-  const searchText = normalizeSearchText(search.trim());
   const period = `${formatDate(weekStart)} – ${formatDate(days.at(-1) ?? weekStart)}`;
 
   const listHeader = (
@@ -88,7 +87,7 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
     <>
       <DayHeader days={days} />
       <FlashList
-        data={rows.filter((row) => normalizeSearchText(getName(row)).includes(searchText))}
+        data={rows.filter((row) => matchesSearch(getName(row), search))}
         keyExtractor={(row) => String(row.assigneeId)}
         renderItem={({ item }) => (
           <CrewMemberRow row={item} name={getName(item)} days={days} {...rowProps} />

@@ -10,7 +10,7 @@ import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { SearchField } from "@/components/ui/search-field";
 import { SPACING } from "@/constants/layout";
 import { PROJECT_STATUSES, type ProjectStatus } from "@/domain/project";
-import { normalizeSearchText } from "@/domain/search-text";
+import { matchesSearch } from "@/domain/search-text";
 import { useTranslation } from "@/hooks/use-translation";
 
 const MIN_SEARCHABLE_COUNT = 10;
@@ -25,15 +25,13 @@ export function ProjectList({ projects, onOpen, onRefresh }: ProjectListProps) {
   const t = useTranslation();
   const [selectedStatus, setSelectedStatus] = useState<ProjectStatus>("active");
   const [search, setSearch] = useState("");
-  const searchText = normalizeSearchText(search.trim());
 
   const getMatches = (status: ProjectStatus) =>
     projects.filter(
       (project) =>
-        project.status === status &&
-        normalizeSearchText(`${project.name} ${project.code}`).includes(searchText),
+        project.status === status && matchesSearch(`${project.name} ${project.code}`, search),
     );
-  const emptyState = searchText ? (
+  const emptyState = search.trim() ? (
     <EmptyState
       icon="search-outline"
       title={t("projects.empty.noMatch")}

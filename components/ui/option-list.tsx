@@ -5,6 +5,7 @@ import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { SearchField } from "@/components/ui/search-field";
 import { Text } from "@/components/ui/text";
 import type { TintName } from "@/constants/colors";
+import { matchesSearch } from "@/domain/search-text";
 import { useTranslation } from "@/hooks/use-translation";
 
 const MIN_SEARCHABLE_COUNT = 12;
@@ -42,7 +43,7 @@ export function OptionList<Value>({
   const t = useTranslation();
   const [search, setSearch] = useState("");
   const matches = options.filter(({ label, description = "" }) =>
-    `${label} ${description}`.toLowerCase().includes(search.trim().toLowerCase()),
+    matchesSearch(`${label} ${description}`, search),
   );
   return (
     <>
