@@ -1,9 +1,10 @@
 import { z } from "zod";
 
+import { createNameSchema } from "@/domain/text-rules";
 import { RULES } from "@/generated/rules";
 import type { Translate } from "@/locales/translate";
 
-const { emailMaxLength, nameMaxLength, signInCodeLength } = RULES.limits;
+const { emailMaxLength, signInCodeLength } = RULES.limits;
 
 export type NewOrganisation = { name: string; country: string; displayName: string };
 
@@ -16,18 +17,6 @@ export function createEmailSchema(t: Translate) {
     .toLowerCase()
     .max(emailMaxLength, error)
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, error);
-}
-
-/** Counts code points, as the server does. */
-export function createNameSchema(t: Translate) {
-  return z
-    .string()
-    .trim()
-    .min(1, t("auth.validation.nameRequired"))
-    .refine(
-      (name) => [...name].length <= nameMaxLength,
-      t("auth.validation.nameTooLong", { max: nameMaxLength }),
-    );
 }
 
 export function createNewOrganisationSchema(t: Translate) {

@@ -2,7 +2,7 @@ import pickBy from "lodash/pickBy";
 import sumBy from "lodash/sumBy";
 import { z } from "zod";
 
-import { countCodePoints, isStorableText } from "@/domain/text-rules";
+import { createNameSchema, createTextSchema } from "@/domain/text-rules";
 import type { ReportStatus, Schemas } from "@/domain/types";
 import { RULES } from "@/generated/rules";
 import type { Translate } from "@/locales/translate";
@@ -13,21 +13,14 @@ export type ProjectFields = z.infer<ReturnType<typeof createProjectSchema>>;
 export const PROJECT_STATUSES = ["active", "on_hold", "closed"] as const satisfies ProjectStatus[];
 
 export function createProjectSchema(t: Translate) {
-  const createTextSchema = (requiredMessage: string, maxLength: number) =>
-    z
-      .string()
-      .trim()
-      .min(1, requiredMessage)
-      .refine(isStorableText, t("projects.editor.invalidCharacter"))
-      .refine((text) => countCodePoints(text) <= maxLength, {
-        error: t("projects.editor.tooLong", { maxLength }),
-      });
-
   return z
     .object({
-      name: createTextSchema(t("projects.editor.nameRequired"), RULES.limits.nameMaxLength),
-      code: createTextSchema(t("projects.editor.codeRequired"), RULES.limits.projectCodeMaxLength),
-      category: z.enum(RULES.categories, t("projects.editor.categoryRequired")),
+      name: createNameSchema(t),
+      code: createTextSchema(t, RULES.limits.projectCodeMaxLength).min(
+        1,
+        t("projects.editor.codeRequired"),
+      ),
+      category: z.enum(RULES.categories, t("common.validation.categoryRequired")),
       status: z.enum(PROJECT_STATUSES),
       startDate: z.iso.date().nullable(),
       endDate: z.iso.date().nullable(),

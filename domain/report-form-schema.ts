@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import type { LocalPhoto } from "@/domain/report";
 import type { PinLocation, ReportFormValues, ValidReportForm } from "@/domain/report-form";
-import { countCodePoints, isStorableText } from "@/domain/text-rules";
+import { countCodePoints, createTextSchema } from "@/domain/text-rules";
 import type { IsoDate } from "@/domain/types";
 import { RULES } from "@/generated/rules";
 import type { Translate } from "@/locales/translate";
@@ -25,19 +25,11 @@ export function isValidLocation(location: PinLocation | null): location is PinLo
   return Math.abs(location.lat) <= 90 && Math.abs(location.lng) <= 180;
 }
 
-function createTextSchema(t: Translate, max: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCodePoints(text) <= max, t("editor.error.tooLong", { max }))
-    .refine(isStorableText, t("editor.error.unsupportedCharacter"));
-}
-
 export function createReportFormSchema(
   t: Translate,
   { creationDate, storedDueDate, storedPhotoIds }: ReportFormContext,
 ): z.ZodType<ValidReportForm, ReportFormValues> {
-  const category = z.enum(RULES.categories, t("editor.error.categoryRequired"));
+  const category = z.enum(RULES.categories, t("common.validation.categoryRequired"));
   return z
     .object({
       title: createTextSchema(t, titleMaxLength).refine(

@@ -12,7 +12,7 @@ import { HeroCard } from "@/components/ui/hero-card";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { ScrollScreen } from "@/components/ui/screen";
 import { TextField } from "@/components/ui/text-field";
-import { createNameSchema } from "@/domain/account-forms";
+import { createNameSchema } from "@/domain/text-rules";
 import { useAcceptInvitationToken } from "@/hooks/use-invitation-link";
 import { useSession } from "@/hooks/use-session";
 import { useTranslation } from "@/hooks/use-translation";

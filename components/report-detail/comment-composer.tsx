@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import { getTextError } from "@/components/report-detail/text-validation";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -8,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-input";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING, TOUCH_TARGET } from "@/constants/layout";
+import { getTextError } from "@/domain/text-rules";
 import { RULES } from "@/generated/rules";
 import { useReportEdit } from "@/hooks/use-report-edit";
 import { useTextDraft } from "@/hooks/use-text-draft";

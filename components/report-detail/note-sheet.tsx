@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from "react";
 
-import { getTextError } from "@/components/report-detail/text-validation";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import type { Transition } from "@/domain/report-access";
+import { getTextError } from "@/domain/text-rules";
 import { RULES } from "@/generated/rules";
 import { useReportEdit } from "@/hooks/use-report-edit";
 import { useTextDraft } from "@/hooks/use-text-draft";

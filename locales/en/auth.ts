@@ -16,8 +16,6 @@ export const auth = {
   displayNameHint: "Colleagues see it on reports and comments.",
   validation: {
     email: "Enter an e-mail address, like name@company.com.",
-    nameRequired: "Enter a name.",
-    nameTooLong: "Use at most %{max} characters.",
     countryRequired: "Choose a country.",
   },
   code: {

@@ -45,6 +45,12 @@ export const common = {
     assigneeId: "Assignee",
     dueDate: "Due date",
   },
+  validation: {
+    nameRequired: "Enter a name.",
+    categoryRequired: "Choose a category.",
+    tooLong: "Use at most %{max} characters.",
+    unsupportedCharacter: "This holds a character that cannot be saved. Type it again.",
+  },
   status: {
     new: "New",
     inspected: "Inspected",

@@ -33,9 +33,6 @@ export const editor = {
   },
   error: {
     titleTooShort: "Enter a title of at least %{min} characters.",
-    tooLong: "Use at most %{max} characters.",
-    unsupportedCharacter: "This holds a character that cannot be saved. Type it again.",
-    categoryRequired: "Choose a category.",
     locationRequired: "Pick the location on the map.",
     dueDateTooEarly: "The due date cannot be before the day of the report.",
     tooManyPhotos: "A report holds at most %{max} photos. Remove one to save.",

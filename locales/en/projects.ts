@@ -60,11 +60,7 @@ export const projects = {
     create: "Create project",
     saved: "Project saved",
     discardDescription: "What you entered here will not be saved.",
-    nameRequired: "Enter a name.",
     codeRequired: "Enter a code.",
-    categoryRequired: "Choose a category.",
-    tooLong: "Use at most %{maxLength} characters.",
-    invalidCharacter: "This contains a character that cannot be saved.",
     endBeforeStart: "The end date cannot be before the start date.",
   },
 };

@@ -19,8 +19,6 @@ export const auth: typeof source = {
   displayNameHint: "Collega's zien deze bij meldingen en reacties.",
   validation: {
     email: "Vul een e-mailadres in, zoals naam@bedrijf.nl.",
-    nameRequired: "Vul een naam in.",
-    nameTooLong: "Gebruik maximaal %{max} tekens.",
     countryRequired: "Kies een land.",
   },
   code: {

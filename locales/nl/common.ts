@@ -47,6 +47,12 @@ export const common: typeof source = {
     assigneeId: "Toegewezen aan",
     dueDate: "Einddatum",
   },
+  validation: {
+    nameRequired: "Vul een naam in.",
+    categoryRequired: "Kies een categorie.",
+    tooLong: "Gebruik maximaal %{max} tekens.",
+    unsupportedCharacter: "Hier staat een teken dat niet kan worden opgeslagen. Typ het opnieuw.",
+  },
   status: {
     new: "Nieuw",
     inspected: "Geïnspecteerd",

@@ -35,9 +35,6 @@ export const editor: typeof source = {
   },
   error: {
     titleTooShort: "Vul een titel van minstens %{min} tekens in.",
-    tooLong: "Gebruik maximaal %{max} tekens.",
-    unsupportedCharacter: "Hier staat een teken dat niet kan worden opgeslagen. Typ het opnieuw.",
-    categoryRequired: "Kies een categorie.",
     locationRequired: "Kies de locatie op de kaart.",
     dueDateTooEarly: "Deze datum mag niet vóór de dag van de melding liggen.",
     tooManyPhotos: "Een melding heeft maximaal %{max} foto's. Verwijder er een om op te slaan.",

@@ -62,11 +62,7 @@ export const projects: typeof source = {
     create: "Project maken",
     saved: "Project opgeslagen",
     discardDescription: "Wat je hier hebt ingevuld, wordt niet opgeslagen.",
-    nameRequired: "Vul een naam in.",
     codeRequired: "Vul een code in.",
-    categoryRequired: "Kies een categorie.",
-    tooLong: "Gebruik maximaal %{maxLength} tekens.",
-    invalidCharacter: "Hier staat een teken in dat niet kan worden opgeslagen.",
     endBeforeStart: "De einddatum kan niet voor de startdatum liggen.",
   },
 };
