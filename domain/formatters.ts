@@ -1,18 +1,14 @@
 import { tz } from "@date-fns/tz";
 import { differenceInMinutes, format, isSameDay, isSameYear, parseISO } from "date-fns";
+import { minutesInDay, minutesInHour } from "date-fns/constants";
 import { enGB } from "date-fns/locale/en-GB";
 import { nl } from "date-fns/locale/nl";
 
 import type { IsoDate, IsoInstant } from "@/domain/types";
+import { NUMBER_FORMATS } from "@/locales/number-formats";
 import { type Language, TRANSLATORS } from "@/locales/translate";
 
 const DATE_LOCALES = { en: enGB, nl };
-const NUMBER_FORMATS = {
-  en: new Intl.NumberFormat("en", { maximumFractionDigits: 1 }),
-  nl: new Intl.NumberFormat("nl", { maximumFractionDigits: 1 }),
-};
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 export type Formatters = {
   /** "8 Jan", with the year when it is not the current one; or a date-fns `pattern`. */
@@ -51,9 +47,9 @@ export function createFormatters(language: Language, timeZone: string, now: Date
     formatAge(instant) {
       const minutes = differenceInMinutes(now, instant);
       if (minutes < 1) return t("common.justNow");
-      if (minutes < MINUTES_PER_HOUR) return t("common.minutesAgo", { minutes });
-      if (minutes >= MINUTES_PER_DAY) return formatDay(instant);
-      return t("common.hoursAgo", { hours: Math.floor(minutes / MINUTES_PER_HOUR) });
+      if (minutes < minutesInHour) return t("common.minutesAgo", { minutes });
+      if (minutes >= minutesInDay) return formatDay(instant);
+      return t("common.hoursAgo", { hours: Math.floor(minutes / minutesInHour) });
     },
     formatNumber: (value) => numberFormat.format(value),
     formatDistance(metres) {

@@ -1,5 +1,6 @@
 import { en } from "@/locales/en";
 import { nl } from "@/locales/nl";
+import { TRANSLATORS } from "@/locales/translate";
 
 /** Replaces each text in the tree with the names of its parameters. */
 function extractParameters(node: object | string): unknown {
@@ -11,4 +12,11 @@ function extractParameters(node: object | string): unknown {
 
 test("each Dutch text takes the same parameters as its English text", () => {
   expect(extractParameters(nl)).toEqual(extractParameters(en));
+});
+
+test.each([
+  ["en", "12,500 reports"],
+  ["nl", "12.500 meldingen"],
+] as const)("a count in %s has its thousands separator", (language, expectedText) => {
+  expect(TRANSLATORS[language]("reports.count", { count: 12_500 })).toBe(expectedText);
 });

@@ -2,6 +2,7 @@ import { I18n } from "i18n-js";
 
 import { en } from "@/locales/en";
 import { nl } from "@/locales/nl";
+import { NUMBER_FORMATS } from "@/locales/number-formats";
 
 export type Language = "en" | "nl";
 
@@ -21,7 +22,16 @@ export type Translate = (
 
 const i18n = new I18n({ en, nl });
 
+/** A text that is given `count` may show it with thousands separators, as `formattedCount`. */
+function createTranslator(locale: Language): Translate {
+  return (key, parameters = {}) => {
+    const { count } = parameters;
+    const formattedCount = typeof count === "number" ? NUMBER_FORMATS[locale].format(count) : count;
+    return i18n.t(key, { ...parameters, formattedCount, locale });
+  };
+}
+
 export const TRANSLATORS: Record<Language, Translate> = {
-  en: (key, parameters) => i18n.t(key, { ...parameters, locale: "en" }),
-  nl: (key, parameters) => i18n.t(key, { ...parameters, locale: "nl" }),
+  en: createTranslator("en"),
+  nl: createTranslator("nl"),
 };

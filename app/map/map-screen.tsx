@@ -12,7 +12,6 @@ import { FLOATING_SHADOW, SPACING } from "@/constants/layout";
 import { getRegionAt } from "@/domain/map-region";
 import { countActiveCriteria, type ReportFilter } from "@/domain/report-filter";
 import { useCurrentMember } from "@/hooks/use-current-member";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useSharingState, useTeamPositions } from "@/hooks/use-positions";
 import { useReportCount } from "@/hooks/use-report-list";
 import { useTranslation } from "@/hooks/use-translation";
@@ -21,7 +20,6 @@ export function MapScreen() {
   const t = useTranslation();
   const insets = useSafeAreaInsets();
   const { organisation } = useCurrentMember();
-  const { formatNumber } = useFormatters();
   const mapRef = useRef<ReportsMapHandle>(null);
   const [filter, setFilter] = useState<ReportFilter>({});
   const [openSheet, setOpenSheet] = useState<"filter" | "team" | null>(null);
@@ -71,7 +69,7 @@ export function MapScreen() {
           />
           {reportCount !== undefined && reportCount > 0 && (
             <Chip
-              label={t("map.reportCount", { count: reportCount, total: formatNumber(reportCount) })}
+              label={t("reports.count", { count: reportCount })}
               onPress={() => mapRef.current?.showAllReports()}
               style={styles.chip}
             />

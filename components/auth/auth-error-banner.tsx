@@ -1,9 +1,9 @@
+import { minutesInHour, secondsInMinute } from "date-fns/constants";
+
 import { hasErrorCode } from "@/api/api-error";
 import { Banner } from "@/components/ui/banner";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useTranslation } from "@/hooks/use-translation";
-
-const MINUTES_PER_HOUR = 60;
 
 /** An `ErrorBanner` that also states the attempts left, or the time until a limit ends. */
 export function AuthErrorBanner({ error }: { error: unknown }) {
@@ -16,9 +16,9 @@ export function AuthErrorBanner({ error }: { error: unknown }) {
       return count > 0 ? t("auth.code.incorrect", { count }) : t("auth.code.noAttemptsLeft");
     }
     if (hasErrorCode(error, "rate_limited")) {
-      const minutes = Math.ceil(Number(error.details.retryAfterSeconds) / 60);
-      return minutes > MINUTES_PER_HOUR
-        ? t("auth.retryInHours", { hours: Math.ceil(minutes / MINUTES_PER_HOUR) })
+      const minutes = Math.ceil(Number(error.details.retryAfterSeconds) / secondsInMinute);
+      return minutes > minutesInHour
+        ? t("auth.retryInHours", { hours: Math.ceil(minutes / minutesInHour) })
         : t("auth.retryInMinutes", { count: minutes });
     }
     return getErrorMessage(error);

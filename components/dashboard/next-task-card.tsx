@@ -13,15 +13,14 @@ type NextTaskCardProps = {
 
 export function NextTaskCard({ dashboard, onOpen }: NextTaskCardProps) {
   const t = useTranslation();
-  const { formatAge, formatNumber } = useFormatters();
+  const { formatAge } = useFormatters();
   const canAct = usePermission("schedule_reports");
   const task = getNextTask(useCurrentMember().user.role, dashboard);
-  const toParameters = (count: number) => ({ count, amount: formatNumber(count) });
 
   function describeTriage(): string {
     const { urgentNewCount, oldestNewCreatedAt } = dashboard.backlog;
     return [
-      urgentNewCount > 0 && t("dashboard.task.triage.urgent", toParameters(urgentNewCount)),
+      urgentNewCount > 0 && t("dashboard.task.triage.urgent", { count: urgentNewCount }),
       oldestNewCreatedAt &&
         t("dashboard.task.triage.oldest", { age: formatAge(oldestNewCreatedAt) }),
     ]
@@ -35,13 +34,13 @@ export function NextTaskCard({ dashboard, onOpen }: NextTaskCardProps) {
       <HeroCard
         overline={t("dashboard.task.none.overline")}
         title={t("dashboard.task.none.title")}
-        description={t("dashboard.task.none.description", toParameters(completedThisWeekCount))}
+        description={t("dashboard.task.none.description", { count: completedThisWeekCount })}
       />
     );
   }
 
   const { kind, reportCount } = task;
-  const title = t(`dashboard.task.${kind}.title`, toParameters(reportCount));
+  const title = t(`dashboard.task.${kind}.title`, { count: reportCount });
   return (
     <HeroCard
       overline={t(canAct ? "dashboard.task.overline" : "dashboard.task.viewerOverline")}

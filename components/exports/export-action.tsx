@@ -45,10 +45,9 @@ export function ExportAction({ countQuery, transfer, onExport }: ExportActionPro
   }
   if (count === 0) return <Banner icon="search" tint="blue" message={t("exports.noMatch")} />;
 
-  const total = formatNumber(count);
   if (count > RULES.limits.exportMaxReports) {
     const message = t("exports.overLimit", {
-      total,
+      count,
       limit: formatNumber(RULES.limits.exportMaxReports),
     });
     return <Banner icon="alert-circle-outline" tint="red" message={message} />;
@@ -56,11 +55,7 @@ export function ExportAction({ countQuery, transfer, onExport }: ExportActionPro
   return (
     <>
       <ErrorBanner error={transfer.error} />
-      <Button
-        icon="share-outline"
-        label={t("exports.exportCount", { count, total })}
-        onPress={onExport}
-      />
+      <Button icon="share-outline" label={t("exports.exportCount", { count })} onPress={onExport} />
     </>
   );
 }

@@ -10,7 +10,6 @@ import {
   type ImportOptions,
 } from "@/domain/import-options";
 import type { Schemas } from "@/domain/types";
-import { useFormatters } from "@/hooks/use-formatters";
 import type { ImportDraft } from "@/hooks/use-import";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -36,7 +35,6 @@ type ColumnsStepProps = {
 
 export function ColumnsStep({ draft, onChange, onSelectSheet }: ColumnsStepProps) {
   const t = useTranslation();
-  const { formatNumber } = useFormatters();
   const { file, analysis, options } = draft;
 
   function describeColumn(column: Schemas["SourceColumn"]): string {
@@ -59,7 +57,7 @@ export function ColumnsStep({ draft, onChange, onSelectSheet }: ColumnsStepProps
         <ListRow
           icon="document-attach-outline"
           title={file.name}
-          description={t("imports.rowCount", { count, total: formatNumber(count) })}
+          description={t("imports.rowCount", { count })}
         />
       </ListGroup>
       {analysis.sheetNames.length > 1 && (

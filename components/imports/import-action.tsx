@@ -8,7 +8,6 @@ import {
   hasOpenQuestion,
   hasValidDefaultTitle,
 } from "@/domain/import-options";
-import { useFormatters } from "@/hooks/use-formatters";
 import type { Import } from "@/hooks/use-import";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useTranslation } from "@/hooks/use-translation";
@@ -17,7 +16,6 @@ type ImportActionProps = { flow: Import; onFinish: () => void };
 
 function StepButton({ flow, onFinish }: ImportActionProps) {
   const t = useTranslation();
-  const { formatNumber } = useFormatters();
   const { state } = flow;
 
   switch (state.step) {
@@ -52,7 +50,7 @@ function StepButton({ flow, onFinish }: ImportActionProps) {
         return <Button label={t("imports.file.pickAnother")} onPress={flow.pickFile} />;
       }
       const count = preview.newCount;
-      const label = t("imports.preview.confirm", { count, total: formatNumber(count) });
+      const label = t("imports.preview.confirm", { count });
       return <Button label={label} onPress={() => flow.commit(draft, preview)} />;
     }
   }

@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { RowNotices } from "@/components/imports/row-notices";
 import { HeroCard } from "@/components/ui/hero-card";
 import type { ImportPreview } from "@/domain/import-options";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useTranslation } from "@/hooks/use-translation";
 
 type ImportSummaryProps = {
@@ -18,13 +17,11 @@ type ImportSummaryProps = {
 /** Accounts for every row of the file: new, already in Berm, or left out. */
 export function ImportSummary({ phase, preview, children, ...counts }: ImportSummaryProps) {
   const t = useTranslation();
-  const { formatNumber } = useFormatters();
-  const toParameters = (count: number) => ({ count, total: formatNumber(count) });
   const refusedCount = preview.refusedRows.length;
   const facts = [
-    t("imports.summary.rows", toParameters(preview.rowCount)),
-    counts.existingCount > 0 && t("imports.summary.existing", toParameters(counts.existingCount)),
-    refusedCount > 0 && t("imports.summary.refused", toParameters(refusedCount)),
+    t("imports.summary.rows", { count: preview.rowCount }),
+    counts.existingCount > 0 && t("imports.summary.existing", { count: counts.existingCount }),
+    refusedCount > 0 && t("imports.summary.refused", { count: refusedCount }),
   ];
   return (
     <>
@@ -33,7 +30,7 @@ export function ImportSummary({ phase, preview, children, ...counts }: ImportSum
         title={
           counts.newCount === 0
             ? t("imports.summary.nothingNew")
-            : t(`imports.${phase}.title`, toParameters(counts.newCount))
+            : t(`imports.${phase}.title`, { count: counts.newCount })
         }
         description={facts.filter(Boolean).join("\n")}
       />

@@ -13,7 +13,6 @@ import {
   type MappedValue,
   mapValue,
 } from "@/domain/import-options";
-import { useFormatters } from "@/hooks/use-formatters";
 import type { ImportDraft } from "@/hooks/use-import";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -33,7 +32,6 @@ type Selection = {
 /** One field's default, and what each value in its column becomes. */
 export function ValueMapping({ field, choices, draft, onChange }: ValueMappingProps) {
   const t = useTranslation();
-  const { formatNumber } = useFormatters();
   const [selection, setSelection] = useState<Selection | null>(null);
   const { analysis, options } = draft;
   const column = getColumn(analysis, options, field);
@@ -82,7 +80,7 @@ export function ValueMapping({ field, choices, draft, onChange }: ValueMappingPr
             value: mappedValue ?? defaultRow.value,
             apply: (value) => mapValue(options, field, text, value),
           };
-          const rowCount = t("imports.rowCount", { count, total: formatNumber(count) });
+          const rowCount = t("imports.rowCount", { count });
           const note = mappedValue ? "" : ` · ${t("imports.values.unrecognised")}`;
           return renderRow(row, rowCount + note, mappedValue !== null);
         })}

@@ -31,7 +31,7 @@ export function useReportMarkers({
 
   function getClusterLabel(count: number, priority: Priority): string {
     return t("map.clusterLabel", {
-      reports: t("map.reportCount", { count, total: count }),
+      reports: t("reports.count", { count }),
       priority: t(`common.priority.${priority}`),
     });
   }

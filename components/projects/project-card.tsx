@@ -8,7 +8,6 @@ import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/layout";
 import { countProjectReports } from "@/domain/project";
 import { RULES } from "@/generated/rules";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useProjectMembers } from "@/hooks/use-project-members";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -17,7 +16,6 @@ const AVATAR_SIZE = 30;
 
 export function ProjectCard({ project, onPress }: { project: Project; onPress: () => void }) {
   const t = useTranslation();
-  const { formatNumber } = useFormatters();
   const members = useProjectMembers(project);
   const hiddenCount = members.length - MAX_AVATAR_COUNT;
   const openCount = countProjectReports(project, RULES.statusGroups.open);
@@ -35,12 +33,12 @@ export function ProjectCard({ project, onPress }: { project: Project; onPress: (
         <Text variant="detail" tone="textSecondary" style={styles.counts}>
           {countProjectReports(project) === 0
             ? t("projects.noReports")
-            : t("projects.openCount", { amount: formatNumber(openCount) })}
+            : t("projects.openCount", { count: openCount })}
           {project.overdueCount > 0 && (
             <>
               {" · "}
               <Text variant="label" tone="error">
-                {t("projects.overdueCount", { amount: formatNumber(project.overdueCount) })}
+                {t("projects.overdueCount", { count: project.overdueCount })}
               </Text>
             </>
           )}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
-import { useFormatters } from "@/hooks/use-formatters";
 import { useTranslation } from "@/hooks/use-translation";
 
 export type ListAction = { label: string; isVisible: boolean; onPress: () => void };
@@ -11,13 +10,12 @@ export type ListAction = { label: string; isVisible: boolean; onPress: () => voi
 /** The number of matching reports, and the list's text actions. */
 export function ListSummary({ count, actions }: { count: number; actions: ListAction[] }) {
   const t = useTranslation();
-  const { formatNumber } = useFormatters();
   const visibleActions = actions.filter((action) => action.isVisible);
   if (count === 0 && visibleActions.length === 0) return null;
   return (
     <View style={styles.summary}>
       <Text variant="control" tone="textSecondary" aria-live="polite" style={styles.count}>
-        {count > 0 && t("reports.count", { count, formattedCount: formatNumber(count) })}
+        {count > 0 && t("reports.count", { count })}
       </Text>
       {visibleActions.map(({ label, onPress }) => (
         <Touchable key={label} onPress={() => onPress()} style={styles.action}>

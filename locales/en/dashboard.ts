@@ -9,23 +9,23 @@ export const dashboard = {
     overline: "Needs you next",
     viewerOverline: "Needs attention",
     triage: {
-      title: { one: "1 new report to triage", other: "%{amount} new reports to triage" },
-      urgent: "%{amount} urgent",
+      title: { one: "1 new report to triage", other: "%{formattedCount} new reports to triage" },
+      urgent: "%{formattedCount} urgent",
       oldest: "oldest: %{age}",
       action: "Start triage",
     },
     overdue: {
-      title: { one: "1 report is overdue", other: "%{amount} reports are overdue" },
+      title: { one: "1 report is overdue", other: "%{formattedCount} reports are overdue" },
       description: "Not completed by the due date",
       action: "Show overdue work",
     },
     verify: {
-      title: { one: "1 job to verify", other: "%{amount} jobs to verify" },
+      title: { one: "1 job to verify", other: "%{formattedCount} jobs to verify" },
       description: "Completed, and waiting to be closed",
       action: "Verify work",
     },
     plan: {
-      title: { one: "1 report to plan", other: "%{amount} reports to plan" },
+      title: { one: "1 report to plan", other: "%{formattedCount} reports to plan" },
       description: "Inspected, and waiting for a day and a person",
       action: "Open week plan",
     },
@@ -34,7 +34,7 @@ export const dashboard = {
       title: "Nothing is overdue",
       description: {
         one: "1 job completed this week",
-        other: "%{amount} jobs completed this week",
+        other: "%{formattedCount} jobs completed this week",
       },
     },
   },

@@ -27,11 +27,11 @@ export const exportText = {
     geojsonHint: "Points for QGIS or ArcGIS",
   },
   export: "Export",
-  exportCount: { one: "Export 1 report", other: "Export %{total} reports" },
+  exportCount: { one: "Export 1 report", other: "Export %{formattedCount} reports" },
   preparing: "Making the file…",
   noMatch: "No reports match. Choose another period, project or status.",
   overLimit:
-    "%{total} reports match, and an export holds %{limit} at most. Choose a shorter period or one project.",
+    "%{formattedCount} reports match, and an export holds %{limit} at most. Choose a shorter period or one project.",
   offline: "You are offline. Exporting needs a connection.",
   partsTitle: "This PDF has %{partCount} parts",
   partsHint: "Each part holds up to %{limit} reports. Tap a part to make and share it.",

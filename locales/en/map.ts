@@ -1,7 +1,6 @@
 export const map = {
   pin: "Pin",
   myLocation: "My location",
-  reportCount: { one: "1 report", other: "%{total} reports" },
   reportLabel: "%{number} %{title}, priority %{priority}",
   clusterLabel: "%{reports}, highest priority %{priority}",
   openReport: "Open report",

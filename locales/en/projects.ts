@@ -5,8 +5,8 @@ export const projects = {
   status: { active: "Active", on_hold: "On hold", closed: "Closed" },
   from: "from %{date}",
   until: "until %{date}",
-  openCount: "%{amount} open",
-  overdueCount: "%{amount} overdue",
+  openCount: "%{formattedCount} open",
+  overdueCount: "%{formattedCount} overdue",
   noReports: "No reports yet",
   empty: {
     title: "No projects yet",

@@ -11,30 +11,33 @@ export const dashboard: typeof source = {
     overline: "Dit wacht op jou",
     viewerOverline: "Vraagt aandacht",
     triage: {
-      title: { one: "1 nieuwe melding", other: "%{amount} nieuwe meldingen" },
-      urgent: "%{amount} met spoed",
+      title: { one: "1 nieuwe melding", other: "%{formattedCount} nieuwe meldingen" },
+      urgent: "%{formattedCount} met spoed",
       oldest: "oudste: %{age}",
       action: "Beoordelen",
     },
     overdue: {
-      title: { one: "1 melding is te laat", other: "%{amount} meldingen zijn te laat" },
+      title: { one: "1 melding is te laat", other: "%{formattedCount} meldingen zijn te laat" },
       description: "Niet gereed op de einddatum",
       action: "Bekijk achterstand",
     },
     verify: {
-      title: { one: "1 klus te controleren", other: "%{amount} klussen te controleren" },
+      title: { one: "1 klus te controleren", other: "%{formattedCount} klussen te controleren" },
       description: "Gereed gemeld, nog niet gesloten",
       action: "Werk controleren",
     },
     plan: {
-      title: { one: "1 melding in te plannen", other: "%{amount} meldingen in te plannen" },
+      title: { one: "1 melding in te plannen", other: "%{formattedCount} meldingen in te plannen" },
       description: "Geïnspecteerd, wacht op een dag en een collega",
       action: "Naar weekplanning",
     },
     none: {
       overline: "Op schema",
       title: "Niets is te laat",
-      description: { one: "1 klus gereed deze week", other: "%{amount} klussen gereed deze week" },
+      description: {
+        one: "1 klus gereed deze week",
+        other: "%{formattedCount} klussen gereed deze week",
+      },
     },
   },
   counter: {

@@ -29,12 +29,12 @@ export const exportText: typeof source = {
     geojsonHint: "Punten voor QGIS of ArcGIS",
   },
   export: "Exporteren",
-  exportCount: { one: "Exporteer 1 melding", other: "Exporteer %{total} meldingen" },
+  exportCount: { one: "Exporteer 1 melding", other: "Exporteer %{formattedCount} meldingen" },
   preparing: "Bestand maken…",
   noMatch:
     "Geen meldingen gevonden. Kies een andere periode, een ander project of een andere status.",
   overLimit:
-    "Er zijn %{total} meldingen en in een export passen er %{limit}. Kies een kortere periode of één project.",
+    "Er zijn %{formattedCount} meldingen en in een export passen er %{limit}. Kies een kortere periode of één project.",
   offline: "Je bent offline. Voor exporteren is verbinding nodig.",
   partsTitle: "Deze PDF heeft %{partCount} delen",
   partsHint:

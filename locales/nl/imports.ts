@@ -7,7 +7,7 @@ export const imports: typeof source = {
   offline: "Je bent offline. Voor importeren is verbinding nodig.",
   malformedRow:
     "In rij %{number} staat een los aanhalingsteken. Verbeter dat en kies het bestand opnieuw.",
-  rowCount: { one: "1 rij", other: "%{total} rijen" },
+  rowCount: { one: "1 rij", other: "%{formattedCount} rijen" },
   rowNumbers: { one: "Rij %{numbers}", other: "Rijen %{numbers}" },
   progress: {
     uploading: "Bestand versturen…",
@@ -81,25 +81,25 @@ export const imports: typeof source = {
     monthFirst: "In dit bestand komt de maand eerst",
   },
   summary: {
-    rows: { one: "1 rij in het bestand", other: "%{total} rijen in het bestand" },
-    existing: "%{total} al in Berm",
-    refused: "%{total} weggelaten",
+    rows: { one: "1 rij in het bestand", other: "%{formattedCount} rijen in het bestand" },
+    existing: "%{formattedCount} al in Berm",
+    refused: "%{formattedCount} weggelaten",
     nothingNew: "Geen nieuwe meldingen",
     refusedTitle: "Weggelaten",
     adjustedTitle: "Meegenomen, met aanpassing",
   },
   preview: {
     overline: "Nog niets toegevoegd",
-    title: { one: "1 nieuwe melding", other: "%{total} nieuwe meldingen" },
+    title: { one: "1 nieuwe melding", other: "%{formattedCount} nieuwe meldingen" },
     map: "Kaart van de rijen in het bestand",
     sample: "De kaart toont een steekproef van %{sampleSize} rijen, met de buitenste erbij.",
     examples: "Voorbeelden",
     showMore: "Toon meer",
-    confirm: { one: "Importeer 1 melding", other: "Importeer %{total} meldingen" },
+    confirm: { one: "Importeer 1 melding", other: "Importeer %{formattedCount} meldingen" },
   },
   result: {
     overline: "Import voltooid",
-    title: { one: "1 melding toegevoegd", other: "%{total} meldingen toegevoegd" },
+    title: { one: "1 melding toegevoegd", other: "%{formattedCount} meldingen toegevoegd" },
     showReports: "Toon meldingen",
   },
   reason: {

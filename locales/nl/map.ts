@@ -3,7 +3,6 @@ import type { map as source } from "@/locales/en/map";
 export const map: typeof source = {
   pin: "Speld",
   myLocation: "Mijn locatie",
-  reportCount: { one: "1 melding", other: "%{total} meldingen" },
   reportLabel: "%{number} %{title}, prioriteit %{priority}",
   clusterLabel: "%{reports}, hoogste prioriteit %{priority}",
   openReport: "Open melding",

@@ -7,8 +7,8 @@ export const projects: typeof source = {
   status: { active: "Lopend", on_hold: "Stilgelegd", closed: "Gesloten" },
   from: "vanaf %{date}",
   until: "tot %{date}",
-  openCount: "%{amount} open",
-  overdueCount: "%{amount} te laat",
+  openCount: "%{formattedCount} open",
+  overdueCount: "%{formattedCount} te laat",
   noReports: "Nog geen meldingen",
   empty: {
     title: "Nog geen projecten",
