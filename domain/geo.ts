@@ -49,3 +49,8 @@ export function getCircleBounds(centre: Coordinates, radiusM: number): Bounds {
   const lngDelta = latDelta / Math.cos(centre.lat * RADIANS_PER_DEGREE);
   return getRegionBounds({ lat: centre.lat, lng: centre.lng, latDelta, lngDelta });
 }
+
+/** To about one metre. The decimal point is kept in every language, so maps apps accept a copy. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -28,3 +28,10 @@ export function useMemberNames(): (userId: string | null) => string {
     return member?.displayName ?? t("common.formerMember");
   };
 }
+
+/** As `useMemberNames`, but a null id is "Unassigned". */
+export function useAssigneeNames(): (assigneeId: string | null) => string {
+  const t = useTranslation();
+  const getMemberName = useMemberNames();
+  return (assigneeId) => (assigneeId ? getMemberName(assigneeId) : t("common.unassigned"));
+}

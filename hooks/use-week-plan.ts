@@ -12,7 +12,7 @@ import {
   type WorkloadEntry,
 } from "@/domain/week-plan";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useMemberNames } from "@/hooks/use-members";
+import { useAssigneeNames } from "@/hooks/use-members";
 import { useFilterContext, useReplicaQuery } from "@/hooks/use-replica-query";
 import { useReportActions } from "@/hooks/use-report-actions";
 import { useToast } from "@/hooks/use-toast";
@@ -29,11 +29,10 @@ export function useWorkload(weekStart: IsoDate): UseQueryResult<WorkloadEntry[]>
 
 /** Returns a function that words a cell as "Joris Bakker, Tuesday 12 Jan". */
 export function useCellLabel(): (cell: PlanCell) => string {
-  const t = useTranslation();
   const { formatDate } = useFormatters();
-  const getMemberName = useMemberNames();
+  const getAssigneeName = useAssigneeNames();
   return ({ assigneeId, day }) =>
-    `${assigneeId ? getMemberName(assigneeId) : t("common.unassigned")}, ${formatDate(day, "EEEE d MMM")}`;
+    `${getAssigneeName(assigneeId)}, ${formatDate(day, "EEEE d MMM")}`;
 }
 
 /** Returns a function that queues the assignee, the due date and the transitions to planned. */

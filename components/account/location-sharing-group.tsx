@@ -1,15 +1,15 @@
 import { useState } from "react";
 
 import { AccountSwitchRow } from "@/components/account/account-switch-row";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ListGroup } from "@/components/ui/list-group";
+import { PermissionSheet } from "@/components/ui/permission-sheet";
 import { useCurrentMember } from "@/hooks/use-current-member";
 import { useDevice } from "@/hooks/use-device";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function LocationSharingGroup() {
   const t = useTranslation();
-  const { location, system } = useDevice();
+  const { location } = useDevice();
   const { user, organisation } = useCurrentMember();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -17,11 +17,6 @@ export function LocationSharingGroup() {
     const isGranted = (await location.requestPermission()) === "granted";
     setIsDenied(!isGranted);
     return isGranted;
-  }
-
-  function openSettings(): void {
-    setIsDenied(false);
-    void system.openSettings();
   }
 
   return (
@@ -42,12 +37,9 @@ export function LocationSharingGroup() {
         />
       </ListGroup>
       {isDenied && (
-        <ConfirmSheet
+        <PermissionSheet
           title={t("settings.location.deniedTitle")}
           description={t("settings.location.deniedDescription")}
-          confirmLabel={t("common.openSettings")}
-          isDestructive={false}
-          onConfirm={openSettings}
           onClose={() => setIsDenied(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { LIGHT_COLORS } from "@/constants/colors";
 import { getDateInZone } from "@/domain/dates";
 import type { ExportFilters } from "@/domain/export-filters";
 import { createFormatters } from "@/domain/formatters";
+import { formatCoordinates } from "@/domain/geo";
 import type { IsoDate, IsoInstant } from "@/domain/types";
 import { RULES } from "@/generated/rules";
 import type { PdfContent } from "@/hooks/use-export";
@@ -42,10 +43,7 @@ export function renderPdfHtml(content: PdfContent, context: PdfContext): string 
       { label: t("common.field.category"), value: t(`common.category.${report.category}`) },
       { label: t("common.field.priority"), value: t(`common.priority.${report.priority}`) },
       { label: t("common.field.projectId"), value: filters.projectId ? null : report.projectName },
-      {
-        label: t("common.field.location"),
-        value: `${report.lat.toFixed(5)}, ${report.lng.toFixed(5)}`,
-      },
+      { label: t("common.field.location"), value: formatCoordinates(report) },
       { label: t("exports.dateBasis.created"), value: formatFullDay(report.createdAt) },
       { label: t("common.field.assigneeId"), value: report.assigneeName },
       { label: t("common.field.dueDate"), value: formatFullDate(report.dueDate) },

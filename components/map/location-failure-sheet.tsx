@@ -1,5 +1,5 @@
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { useDevice } from "@/hooks/use-device";
+import { PermissionSheet } from "@/components/ui/permission-sheet";
 import type { LocationFailure } from "@/hooks/use-location";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -11,21 +11,19 @@ type LocationFailureSheetProps = {
 
 export function LocationFailureSheet({ failure, onRetry, onClose }: LocationFailureSheetProps) {
   const t = useTranslation();
-  const { system } = useDevice();
+  const sheetProps = {
+    title: t(`map.location.${failure}.title`),
+    description: t(`map.location.${failure}.description`),
+    onClose,
+  };
 
-  function openSettings(): void {
-    onClose();
-    void system.openSettings();
-  }
-
+  if (failure === "denied") return <PermissionSheet {...sheetProps} />;
   return (
     <ConfirmSheet
-      title={t(`map.location.${failure}.title`)}
-      description={t(`map.location.${failure}.description`)}
-      confirmLabel={t(failure === "denied" ? "common.openSettings" : "common.retry")}
+      {...sheetProps}
+      confirmLabel={t("common.retry")}
       isDestructive={false}
-      onConfirm={failure === "denied" ? openSettings : onRetry}
-      onClose={onClose}
+      onConfirm={onRetry}
     />
   );
 }

@@ -11,15 +11,14 @@ import { Text } from "@/components/ui/text";
 import { FLOATING_SHADOW } from "@/constants/layout";
 import type { LocationFix } from "@/device/location";
 import type { MapHandle } from "@/device/map";
+import { formatCoordinates } from "@/domain/geo";
 import { getOrganisationRegion, getRegionAt } from "@/domain/map-region";
+import type { PinLocation } from "@/domain/report-form";
 import type { Coordinates, Priority } from "@/domain/types";
 import { useCurrentMember } from "@/hooks/use-current-member";
 import { useDevice } from "@/hooks/use-device";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
-
-/** `accuracyM` is null for a pin that the user placed. */
-export type PickedLocation = Coordinates & { accuracyM: number | null };
 
 type LocationPickerProps = {
   title?: string;
@@ -29,7 +28,7 @@ type LocationPickerProps = {
   /** The visible span in degrees; see `MAP_SPANS`. */
   span?: number;
   /** Followed by `onClose`. */
-  onConfirm: (location: PickedLocation) => void;
+  onConfirm: (location: PinLocation) => void;
   onClose: () => void;
 };
 
@@ -95,7 +94,7 @@ export function LocationPicker({ initialLocation, onClose, ...props }: LocationP
         </View>
         <ScreenFooter>
           <Text variant="detail" tone="textSecondary" style={styles.coordinates}>
-            {pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : t("map.picker.noPin")}
+            {pin ? formatCoordinates(pin) : t("map.picker.noPin")}
           </Text>
           <Button
             label={t("map.picker.confirm")}

@@ -6,10 +6,9 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FLOATING_SHADOW, RADII, SPACING } from "@/constants/layout";
 import type { ReportMarker } from "@/domain/report-map";
-import { useDevice } from "@/hooks/use-device";
+import { useDirections } from "@/hooks/use-directions";
 import { useKnownLocation } from "@/hooks/use-location";
 import { useReport } from "@/hooks/use-report";
-import { useToast } from "@/hooks/use-toast";
 import { useTranslation } from "@/hooks/use-translation";
 
 type MarkerCardProps = {
@@ -22,8 +21,7 @@ type MarkerCardProps = {
 export function MarkerCard({ markersAtSpot, selectedIndex, onSelect }: MarkerCardProps) {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { system } = useDevice();
-  const { showError } = useToast();
+  const openDirections = useDirections();
   const ownLocation = useKnownLocation();
   const { report } = useReport(markersAtSpot[selectedIndex]?.clientId ?? null);
   const nextMarker = markersAtSpot[(selectedIndex + 1) % markersAtSpot.length];
@@ -41,7 +39,7 @@ export function MarkerCard({ markersAtSpot, selectedIndex, onSelect }: MarkerCar
           icon="navigate-outline"
           variant="secondary"
           isCompact
-          onPress={() => system.openDirections(report, report.title).catch(showError)}
+          onPress={() => openDirections(report)}
           style={styles.button}
         />
         <Button

@@ -16,9 +16,9 @@ import { Touchable } from "@/components/ui/touchable";
 import { SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { matchesSearch } from "@/domain/search-text";
 import type { IsoDate } from "@/domain/types";
-import { buildCrewRows, type CrewRow, listWeekDays } from "@/domain/week-plan";
+import { buildCrewRows, listWeekDays } from "@/domain/week-plan";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useAssignableMembers, useMemberNames, useMembers } from "@/hooks/use-members";
+import { useAssignableMembers, useAssigneeNames, useMembers } from "@/hooks/use-members";
 import { useRefresh } from "@/hooks/use-sync-status";
 import { useTranslation } from "@/hooks/use-translation";
 import { useWorkload } from "@/hooks/use-week-plan";
@@ -38,7 +38,7 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
   const t = useTranslation();
   const { formatDate } = useFormatters();
   const refresh = useRefresh();
-  const getMemberName = useMemberNames();
+  const getAssigneeName = useAssigneeNames();
   const assignableMembers = useAssignableMembers();
   const members = useMembers();
   const workload = useWorkload(weekStart);
@@ -59,8 +59,6 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
 
   const days = listWeekDays(weekStart);
   const rows = buildCrewRows(assignableMembers, workload.data, days);
-  const getName = ({ assigneeId }: CrewRow) =>
-    assigneeId ? getMemberName(assigneeId) : t("common.unassigned");
   const period = `${formatDate(weekStart)} – ${formatDate(days.at(-1) ?? weekStart)}`;
 
   const listHeader = (
@@ -87,10 +85,15 @@ export function CrewGrid({ weekStart, onShowCurrentWeek, ...rowProps }: CrewGrid
     <>
       <DayHeader days={days} />
       <FlashList
-        data={rows.filter((row) => matchesSearch(getName(row), search))}
+        data={rows.filter((row) => matchesSearch(getAssigneeName(row.assigneeId), search))}
         keyExtractor={(row) => String(row.assigneeId)}
         renderItem={({ item }) => (
-          <CrewMemberRow row={item} name={getName(item)} days={days} {...rowProps} />
+          <CrewMemberRow
+            row={item}
+            name={getAssigneeName(item.assigneeId)}
+            days={days}
+            {...rowProps}
+          />
         )}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={

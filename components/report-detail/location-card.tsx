@@ -5,21 +5,16 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/layout";
-import { getDistanceM } from "@/domain/geo";
+import { formatCoordinates, getDistanceM } from "@/domain/geo";
 import type { Report } from "@/domain/report";
-import { useDevice } from "@/hooks/use-device";
+import { useDirections } from "@/hooks/use-directions";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useKnownLocation } from "@/hooks/use-location";
-import { useToast } from "@/hooks/use-toast";
 import { useTranslation } from "@/hooks/use-translation";
-
-// About one metre. The decimal point is kept in every language, so maps apps accept a copy.
-const COORDINATE_DECIMALS = 5;
 
 export function LocationCard({ report }: { report: Report }) {
   const t = useTranslation();
-  const { system } = useDevice();
-  const { showError } = useToast();
+  const openDirections = useDirections();
   const { formatDistance } = useFormatters();
   const ownLocation = useKnownLocation();
 
@@ -38,9 +33,7 @@ export function LocationCard({ report }: { report: Report }) {
         <View style={styles.texts}>
           {summary !== "" && <Text variant="control">{summary}</Text>}
           <Text selectable variant="meta" tone="textSecondary">
-            {[report.lat, report.lng]
-              .map((degrees) => degrees.toFixed(COORDINATE_DECIMALS))
-              .join(", ")}
+            {formatCoordinates(report)}
           </Text>
         </View>
         <Button
@@ -48,7 +41,7 @@ export function LocationCard({ report }: { report: Report }) {
           icon="navigate"
           variant="plain"
           isCompact
-          onPress={() => system.openDirections(report, report.title).catch(showError)}
+          onPress={() => openDirections(report)}
         />
       </View>
     </Card>

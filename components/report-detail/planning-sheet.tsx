@@ -6,11 +6,10 @@ import { DateField } from "@/components/ui/date-field";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { SelectField } from "@/components/ui/select-field";
 import { Sheet } from "@/components/ui/sheet";
-import { getDateInZone } from "@/domain/dates";
 import type { Report, ReportFields } from "@/domain/report";
 import type { Transition } from "@/domain/report-access";
-import { useCurrentMember } from "@/hooks/use-current-member";
 import { useReportEdit } from "@/hooks/use-report-edit";
+import { useCreationDate } from "@/hooks/use-report-form";
 import { useTranslation } from "@/hooks/use-translation";
 
 type PlanningSheetProps = {
@@ -22,7 +21,7 @@ type PlanningSheetProps = {
 
 export function PlanningSheet({ report, transition, onSaved, onClose }: PlanningSheetProps) {
   const t = useTranslation();
-  const { timeZone } = useCurrentMember().organisation;
+  const creationDate = useCreationDate(report);
   const { selectableAssignees } = useReportOptions();
   const edit = useReportEdit(report.clientId);
   // Only what the user chose, so that an untouched field cannot overwrite a colleague's edit.
@@ -51,7 +50,7 @@ export function PlanningSheet({ report, transition, onSaved, onClose }: Planning
       <DateField
         label={t("common.field.dueDate")}
         value={dueDate}
-        minimumDate={getDateInZone(report.createdAt, timeZone)}
+        minimumDate={creationDate}
         hasShortcuts
         onChange={(value) => setFields({ ...fields, dueDate: value })}
       />

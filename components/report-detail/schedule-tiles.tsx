@@ -6,13 +6,14 @@ import { useReportOptions } from "@/components/reports/use-report-options";
 import { DateSheet } from "@/components/ui/date-sheet";
 import { OptionSheet } from "@/components/ui/option-sheet";
 import { SPACING } from "@/constants/layout";
-import { getDateInZone, isOverdue } from "@/domain/dates";
+import { isOverdue } from "@/domain/dates";
 import type { Report, ReportFields } from "@/domain/report";
 import { canScheduleReport } from "@/domain/report-access";
 import { useCurrentMember } from "@/hooks/use-current-member";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useMemberNames } from "@/hooks/use-members";
+import { useAssigneeNames } from "@/hooks/use-members";
 import { useReportEdit } from "@/hooks/use-report-edit";
+import { useCreationDate } from "@/hooks/use-report-form";
 import { useToast } from "@/hooks/use-toast";
 import { useToday } from "@/hooks/use-today";
 import { useTranslation } from "@/hooks/use-translation";
@@ -20,9 +21,10 @@ import { useTranslation } from "@/hooks/use-translation";
 /** The assignee and the due date, each changed in two taps by those who may. */
 export function ScheduleTiles({ report }: { report: Report }) {
   const t = useTranslation();
-  const { user, organisation } = useCurrentMember();
+  const { user } = useCurrentMember();
+  const creationDate = useCreationDate(report);
   const { formatDate } = useFormatters();
-  const getMemberName = useMemberNames();
+  const getAssigneeName = useAssigneeNames();
   const { selectableAssignees } = useReportOptions();
   const { showSuccess, showError } = useToast();
   const today = useToday();
@@ -48,7 +50,7 @@ export function ScheduleTiles({ report }: { report: Report }) {
     <View style={styles.row}>
       <FactTile
         label={t("common.field.assigneeId")}
-        value={assigneeId ? getMemberName(assigneeId) : t("common.unassigned")}
+        value={getAssigneeName(assigneeId)}
         onPress={canSchedule ? () => setOpenSheet("assignee") : undefined}
       />
       <FactTile
@@ -70,7 +72,7 @@ export function ScheduleTiles({ report }: { report: Report }) {
         <DateSheet
           title={t("common.field.dueDate")}
           value={dueDate}
-          minimumDate={getDateInZone(report.createdAt, organisation.timeZone)}
+          minimumDate={creationDate}
           hasShortcuts
           onChange={(value) => value !== dueDate && saveFields({ dueDate: value })}
           onClose={() => setOpenSheet(null)}

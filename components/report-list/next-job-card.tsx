@@ -6,18 +6,16 @@ import { Button } from "@/components/ui/button";
 import { HeroCard } from "@/components/ui/hero-card";
 import { SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo";
-import { useDevice } from "@/hooks/use-device";
+import { useDirections } from "@/hooks/use-directions";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useKnownLocation } from "@/hooks/use-location";
 import { useNextJob } from "@/hooks/use-next-job";
-import { useToast } from "@/hooks/use-toast";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function NextJobCard() {
   const t = useTranslation();
   const navigation = useNavigation();
-  const { system } = useDevice();
-  const { showError } = useToast();
+  const openDirections = useDirections();
   const { formatDistance } = useFormatters();
   const origin = useKnownLocation();
   const getDueLabel = useDueLabel();
@@ -43,7 +41,7 @@ export function NextJobCard() {
           variant="secondary"
           icon="navigate-outline"
           label={t("common.navigate")}
-          onPress={() => system.openDirections(report, report.title).catch(showError)}
+          onPress={() => openDirections(report)}
           style={styles.button}
         />
         <Button

@@ -2,11 +2,12 @@ import { Image } from "expo-image";
 
 import { Text } from "@/components/ui/text";
 import { RADII, SPACING } from "@/constants/layout";
+import { formatCoordinates } from "@/domain/geo";
 import type { OutboxItem } from "@/domain/outbox";
 import type { ReportFields } from "@/domain/report";
 import { useDevice } from "@/hooks/use-device";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useMemberNames } from "@/hooks/use-members";
+import { useAssigneeNames } from "@/hooks/use-members";
 import { useProjectNames } from "@/hooks/use-projects";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
@@ -41,7 +42,7 @@ export function EntryContent({ entry }: { entry: OutboxItem }) {
 
 function useFieldDescriber(): (fields: Partial<ReportFields>) => string[] {
   const t = useTranslation();
-  const getMemberName = useMemberNames();
+  const getAssigneeName = useAssigneeNames();
   const getProjectName = useProjectNames();
   const { formatDate } = useFormatters();
   return (fields) => {
@@ -52,12 +53,9 @@ function useFieldDescriber(): (fields: Partial<ReportFields>) => string[] {
       ["category", category && t(`common.category.${category}`)],
       ["priority", priority && t(`common.priority.${priority}`)],
       ["projectId", projectId !== undefined && getProjectName(projectId)],
-      [
-        "assigneeId",
-        assigneeId === null ? t("common.unassigned") : assigneeId && getMemberName(assigneeId),
-      ],
+      ["assigneeId", assigneeId !== undefined && getAssigneeName(assigneeId)],
       ["dueDate", dueDate === null ? t("common.noDate") : dueDate && formatDate(dueDate)],
-      ["location", lat !== undefined && `${lat.toFixed(5)}, ${lng?.toFixed(5)}`],
+      ["location", lat !== undefined && lng !== undefined && formatCoordinates({ lat, lng })],
     ] as const;
     return values
       .filter(([, value]) => value)

@@ -27,6 +27,7 @@ export function IconButton({ badgeCount = 0, badgeTone = "error", ...props }: Ic
   return (
     <Touchable
       aria-label={props.label}
+      aria-busy={props.isLoading}
       disabled={props.isDisabled}
       onPress={() => props.onPress()}
       style={[styles.button, props.style]}
