@@ -18,7 +18,7 @@ import type { Category, Coordinates } from "@/domain/types";
 import { RULES } from "@/generated/rules";
 
 export const MAX_MARKER_COUNT = 500;
-export const DUPLICATE_RADIUS_M = 50;
+const DUPLICATE_RADIUS_M = 50;
 
 /** The grid's cells as a table, and the condition for a matching report in one such cell. */
 type SpatialQuery = { cells: SqlFragment; condition: SqlFragment };

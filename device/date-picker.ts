@@ -5,7 +5,6 @@ import type { IsoDate } from "@/domain/types";
 export type DatePickerProps = {
   value: IsoDate;
   minimumDate?: IsoDate;
-  maximumDate?: IsoDate;
   locale: string;
   colorScheme: "light" | "dark";
   onSelect: (date: IsoDate) => void;

@@ -2,7 +2,7 @@ import { isOfKind, type OutboxChange, type OutboxError, type OutboxItem } from "
 
 // Each function takes one report's outbox items, oldest first, and returns them as they should be.
 
-export const EARLIER_TRANSITION_FAILED: OutboxError = {
+const EARLIER_TRANSITION_FAILED: OutboxError = {
   code: "earlier_transition_failed",
   fields: [],
   isRefusal: true,

@@ -1,14 +1,13 @@
-import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useRef } from "react";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import { createPublicClient, type TokenPair } from "@/api/client";
+import { createPublicClient } from "@/api/client";
 import {
   acceptInvitationToken,
   fetchInvitationPreview,
   type InvitationPreview,
 } from "@/api/invitations";
 import { useDevice } from "@/hooks/use-device";
-import { useSession } from "@/hooks/use-session";
+import { useOneTimeSignIn } from "@/hooks/use-sign-in";
 
 export function useInvitationPreview(token: string): UseQueryResult<InvitationPreview> {
   const { apiUrl } = useDevice();
@@ -21,17 +20,7 @@ export function useInvitationPreview(token: string): UseQueryResult<InvitationPr
 
 /** Takes the display name, and replaces the current sign-in with the invitee's. */
 export function useAcceptInvitationToken(token: string) {
-  const { apiUrl } = useDevice();
-  const startSignIn = useSession((state) => state.startSignIn);
-  // The link works once, so a retry after a failed `startSignIn` reuses the tokens.
-  const tokensRef = useRef<TokenPair>(null);
-  return useMutation({
-    mutationFn: async (displayName: string) => {
-      const tokens =
-        tokensRef.current ??
-        (await acceptInvitationToken(createPublicClient(apiUrl), { token, displayName }));
-      tokensRef.current = tokens;
-      await startSignIn(tokens);
-    },
-  });
+  return useOneTimeSignIn((client, displayName: string) =>
+    acceptInvitationToken(client, { token, displayName }),
+  );
 }

@@ -1,6 +1,5 @@
 import { useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ImageSource } from "expo-image";
-import { useSyncExternalStore } from "react";
 
 import type { ApiClient } from "@/api/client";
 import {
@@ -11,6 +10,7 @@ import {
   uploadLogo,
 } from "@/api/organisation";
 import type { ImageFile } from "@/device/photos";
+import { useAccessToken } from "@/hooks/use-access-token";
 import { useCurrentMember } from "@/hooks/use-current-member";
 import { useDevice } from "@/hooks/use-device";
 import { useMemberSession } from "@/hooks/use-member-session";
@@ -52,9 +52,9 @@ export function useRemoveLogo() {
 
 /** Null without a logo. */
 export function useLogoSource(): ImageSource | null {
-  const { api, outboxStore } = useMemberSession();
+  const { api } = useMemberSession();
   const { logoUrl } = useCurrentMember().organisation;
-  const accessToken = useSyncExternalStore(outboxStore.subscribe, api.getAccessToken);
+  const accessToken = useAccessToken();
   if (!logoUrl) return null;
   return { uri: api.getUri({ url: logoUrl }), headers: { Authorization: `Bearer ${accessToken}` } };
 }

@@ -1,8 +1,9 @@
 import type { ImageSource } from "expo-image";
-import { useState, useSyncExternalStore } from "react";
+import { useState } from "react";
 
 import { getPhotoUrl, type PhotoSize } from "@/api/reports";
 import type { PhotoLocation } from "@/domain/report";
+import { useAccessToken } from "@/hooks/use-access-token";
 import { useDevice } from "@/hooks/use-device";
 import { useMemberSession } from "@/hooks/use-member-session";
 import { useOutboxState } from "@/hooks/use-sync-status";
@@ -16,9 +17,8 @@ export type PhotoImageProps = {
 /** The props with which expo-image shows a photo, from the phone or from the server. */
 export function usePhotoSource(photo: PhotoLocation | null, size: PhotoSize): PhotoImageProps {
   const { files } = useDevice();
-  const { api, engine, outboxStore } = useMemberSession();
-  // Every pull changes the store, and a pull is what replaces an expired token.
-  const accessToken = useSyncExternalStore(outboxStore.subscribe, api.getAccessToken);
+  const { api, engine } = useMemberSession();
+  const accessToken = useAccessToken();
   const isOnline = useOutboxState((state) => state.isOnline);
   const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
 

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
 
 import { requestCode, verifyCode } from "@/api/auth";
-import { createPublicClient, type TokenPair } from "@/api/client";
+import { createPublicClient, type PublicClient, type TokenPair } from "@/api/client";
 import { fetchSignInOptions, verifyPasskey } from "@/api/passkeys";
 import { useDevice } from "@/hooks/use-device";
 import { useSession } from "@/hooks/use-session";
@@ -17,20 +17,26 @@ export function useRequestCode() {
   });
 }
 
-/** Takes the code that was sent to `email`, and starts the sign-in. */
-export function useVerifyCode(email: string) {
+/** Exchanges a credential that works once for tokens, and starts the sign-in with them. */
+export function useOneTimeSignIn<Input>(
+  requestTokens: (client: PublicClient, input: Input) => Promise<TokenPair>,
+) {
   const { apiUrl } = useDevice();
   const startSignIn = useSession((state) => state.startSignIn);
-  // A code works once, so a retry after a failed `startSignIn` reuses the tokens.
+  // A retry after a failed `startSignIn` cannot ask for the tokens again.
   const tokensRef = useRef<TokenPair>(null);
   return useMutation({
-    mutationFn: async (code: string) => {
-      const tokens =
-        tokensRef.current ?? (await verifyCode(createPublicClient(apiUrl), { email, code }));
+    mutationFn: async (input: Input) => {
+      const tokens = tokensRef.current ?? (await requestTokens(createPublicClient(apiUrl), input));
       tokensRef.current = tokens;
       await startSignIn(tokens);
     },
   });
+}
+
+/** Takes the code that was sent to `email`, and starts the sign-in. */
+export function useVerifyCode(email: string) {
+  return useOneTimeSignIn((client, code: string) => verifyCode(client, { email, code }));
 }
 
 /** Succeeds without signing in when the user cancels the system's prompt. */

@@ -6,9 +6,8 @@ import { FLOATING_SHADOW } from "@/constants/layout";
 import { countActiveCriteria, type ReportFilter } from "@/domain/report-filter";
 import { usePermission } from "@/hooks/use-current-member";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useMemberSession } from "@/hooks/use-member-session";
 import { useReportCount } from "@/hooks/use-report-list";
-import { useOutboxState } from "@/hooks/use-sync-status";
+import { useOutboxState, useRefresh } from "@/hooks/use-sync-status";
 import { useTranslation } from "@/hooks/use-translation";
 
 type MapNoticeProps = { filter: ReportFilter; onClearFilter: () => void };
@@ -18,7 +17,7 @@ export function MapNotice({ filter, onClearFilter }: MapNoticeProps) {
   const t = useTranslation();
   const navigation = useNavigation();
   const { formatInstant } = useFormatters();
-  const { engine } = useMemberSession();
+  const refresh = useRefresh();
   const canCreateReport = usePermission("contribute");
   const isEmpty = useReportCount(filter).data === 0;
   const isOnline = useOutboxState((state) => state.isOnline);
@@ -44,9 +43,7 @@ export function MapNotice({ filter, onClearFilter }: MapNoticeProps) {
   }
   if (hasPullFailed) {
     const message = time ? t("common.refreshFailed", { time }) : t("common.loadFailed");
-    return (
-      <Banner icon="refresh" message={message} onPress={engine.syncNow} style={styles.notice} />
-    );
+    return <Banner icon="refresh" message={message} onPress={refresh} style={styles.notice} />;
   }
   if (!time || isBackfilling) {
     return (

@@ -28,29 +28,24 @@ export function MemberNavigator() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
 
-      {/* Reports */}
       <Stack.Screen name="ReportList" component={ReportListScreen} />
       <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
 
-      {/* Planning */}
       <Stack.Screen name="WeekPlan" component={WeekPlanScreen} />
       <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
       <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
       <Stack.Screen name="ProjectMap" component={ProjectMapScreen} />
       <Stack.Screen name="ProjectsMap" component={ProjectsMapScreen} />
 
-      {/* Team */}
       <Stack.Screen name="Team" component={TeamScreen} />
       <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
       <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
 
-      {/* Exports and imports */}
       <Stack.Screen name="Exports" component={ExportsScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
 
-      {/* Settings */}
       <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
       <Stack.Screen name="AccountSettings" component={AccountSettingsScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />

@@ -23,29 +23,24 @@ export type TabRoutes = {
 export type MemberRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  // Reports
   ReportList: { title: string; filter: ReportFilter };
   ReportDetail: { clientId: string } | { reportId: string };
   ReportEditor: { clientId?: string; projectId?: string } | undefined;
 
-  // Planning
   WeekPlan: undefined;
   ProjectDetail: { projectId: string };
   ProjectEditor: { projectId: string } | undefined;
   ProjectMap: { projectId: string };
   ProjectsMap: undefined;
 
-  // Team
   Team: undefined;
   InviteMember: undefined;
   MemberProfile: { memberId: string };
   Inbox: undefined;
 
-  // Exports and imports
   Exports: undefined;
   Import: undefined;
 
-  // Settings
   OrganisationSettings: undefined;
   AccountSettings: undefined;
   Passkeys: undefined;

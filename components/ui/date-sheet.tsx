@@ -14,7 +14,6 @@ export type DateChoice = {
   value: IsoDate | null;
   onChange: (date: IsoDate | null) => void;
   minimumDate?: IsoDate;
-  maximumDate?: IsoDate;
   /** Offers today, tomorrow and next Monday before the calendar. */
   hasShortcuts?: boolean;
 };
@@ -47,7 +46,6 @@ export function DateSheet({ title, value, onChange, onClose, ...props }: DateShe
         <DatePicker
           value={value ?? today}
           minimumDate={props.minimumDate}
-          maximumDate={props.maximumDate}
           locale={language}
           colorScheme={colorScheme}
           onSelect={selectDate}

@@ -9,7 +9,6 @@ export function DatePicker(props: DatePickerProps) {
       lang={props.locale}
       defaultValue={props.value}
       min={props.minimumDate}
-      max={props.maximumDate}
       required
       onChange={({ target }) => target.validity.valid && props.onSelect(target.value)}
       style={{

@@ -6,13 +6,7 @@ import { Platform } from "react-native";
 import { DARK_COLORS, LIGHT_COLORS } from "@/constants/colors";
 import type { DatePickerProps } from "@/device/date-picker";
 
-export function DatePicker({
-  value,
-  minimumDate,
-  maximumDate,
-  colorScheme,
-  ...props
-}: DatePickerProps) {
+export function DatePicker({ value, minimumDate, colorScheme, ...props }: DatePickerProps) {
   // Android resets its open dialog to `value` whenever a handler changes identity.
   const [handlers] = useState({
     onValueChange: (_event: unknown, date: Date) => props.onSelect(format(date, "yyyy-MM-dd")),
@@ -26,7 +20,6 @@ export function DatePicker({
       display={Platform.OS === "ios" ? "inline" : "default"}
       value={parseISO(value)}
       minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
       locale={props.locale}
       themeVariant={colorScheme}
       accentColor={(colorScheme === "dark" ? DARK_COLORS : LIGHT_COLORS).primary}

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import axios from "axios";
 
+import { LIFECYCLE_STEPS } from "@/domain/lifecycle";
 import type { Coordinates, ReportStatus, Schemas } from "@/domain/types";
 import type { TestMember } from "@/e2e/support/members";
 
@@ -11,15 +12,6 @@ export type SamplePhoto = { name: string; mimeType: string; buffer: Buffer };
 
 /** Where test reports lie, and where test phones stand. */
 export const TEST_COORDINATES: Coordinates = { lat: 52.078, lng: 5.15 };
-
-const LIFECYCLE: ReportStatus[] = [
-  "new",
-  "inspected",
-  "planned",
-  "in_progress",
-  "completed",
-  "closed",
-];
 
 /** Narrows the result of a `TestApi` call, which has already rejected if it failed. */
 export async function getData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
@@ -66,7 +58,10 @@ export async function advanceReport(
   const steps =
     targetStatus === "rejected"
       ? [targetStatus]
-      : LIFECYCLE.slice(LIFECYCLE.indexOf(report.status) + 1, LIFECYCLE.indexOf(targetStatus) + 1);
+      : LIFECYCLE_STEPS.slice(
+          LIFECYCLE_STEPS.indexOf(report.status) + 1,
+          LIFECYCLE_STEPS.indexOf(targetStatus) + 1,
+        );
   for (const status of steps) {
     report = await getData(
       actor.api.POST("/reports/{id}/status", {

@@ -1,3 +1,5 @@
+import clamp from "lodash/clamp";
+
 import type { MapRegion } from "@/domain/map-region";
 import type { Coordinates } from "@/domain/types";
 
@@ -10,10 +12,6 @@ const TILE_SIZE = 256;
 const MIN_WORLD_SIZE = TILE_SIZE * 2 ** 2;
 const MAX_WORLD_SIZE = TILE_SIZE * 2 ** 20;
 const MAX_LATITUDE = 85;
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 function toMercator({ lat, lng }: Coordinates): Point {
   const radians = (clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
