@@ -7,10 +7,10 @@ import { OnboardingActions } from "@/components/auth/onboarding-actions";
 import { OnboardingHeader } from "@/components/auth/onboarding-header";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { StackHeader } from "@/components/ui/header";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { createNewOrganisationSchema } from "@/domain/account-forms";
 import { RULES } from "@/generated/rules";
 import { useDevice } from "@/hooks/use-device";
@@ -29,9 +29,7 @@ export function CreateOrganisationScreen() {
       displayName: "",
     },
   });
-  const name = useController({ control, name: "name" });
   const country = useController({ control, name: "country" });
-  const displayName = useController({ control, name: "displayName" });
   const submit = handleSubmit((organisation) => creation.mutate(organisation));
 
   const title = t("auth.organisation.create");
@@ -47,11 +45,10 @@ export function CreateOrganisationScreen() {
       }
     >
       <Text tone="textSecondary">{t("auth.organisation.introduction")}</Text>
-      <TextField
+      <FormTextField
+        control={control}
+        name="name"
         label={t("auth.organisation.name")}
-        error={name.fieldState.error?.message}
-        value={name.field.value}
-        onChangeText={name.field.onChange}
         icon="business-outline"
         autoCapitalize="words"
         autoComplete="organization"
@@ -61,12 +58,11 @@ export function CreateOrganisationScreen() {
         value={country.field.value}
         onChange={country.field.onChange}
       />
-      <TextField
+      <FormTextField
+        control={control}
+        name="displayName"
         label={t("auth.displayName")}
         hint={t("auth.displayNameHint")}
-        error={displayName.fieldState.error?.message}
-        value={displayName.field.value}
-        onChangeText={displayName.field.onChange}
         onSubmitEditing={submit}
         icon="person-outline"
         autoCapitalize="words"

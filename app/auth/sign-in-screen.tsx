@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,8 +13,8 @@ import { AuthErrorBanner } from "@/components/auth/auth-error-banner";
 import { SignInHero } from "@/components/auth/sign-in-hero";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { SPACING } from "@/constants/layout";
 import { createEmailSchema } from "@/domain/account-forms";
 import { useDevice } from "@/hooks/use-device";
@@ -37,7 +37,6 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">) {
     resolver: zodResolver(z.object({ email: createEmailSchema(t) })),
     defaultValues: { email: refusedEmail ?? "" },
   });
-  const { field, fieldState } = useController({ control, name: "email" });
 
   const sendCode = handleSubmit(({ email }) => {
     passkeySignIn.reset();
@@ -77,12 +76,11 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">) {
         ) : (
           <AuthErrorBanner error={error} />
         )}
-        <TextField
+        <FormTextField
+          control={control}
+          name="email"
           label={t("auth.email")}
           hint={t("auth.emailHint")}
-          error={fieldState.error?.message}
-          value={field.value}
-          onChangeText={field.onChange}
           onSubmitEditing={sendCode}
           icon="mail-outline"
           inputMode="email"

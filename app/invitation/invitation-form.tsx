@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import type { InvitationPreview } from "@/api/invitations";
@@ -8,10 +8,10 @@ import { ROLE_ICONS } from "@/components/team/role-list";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { HeroCard } from "@/components/ui/hero-card";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { ScrollScreen } from "@/components/ui/screen";
-import { TextField } from "@/components/ui/text-field";
 import { createNameSchema } from "@/domain/text-rules";
 import { useAcceptInvitationToken } from "@/hooks/use-invitation-link";
 import { useSession } from "@/hooks/use-session";
@@ -32,8 +32,6 @@ export function InvitationForm({ header, token, preview, onAccepted }: Invitatio
     resolver: zodResolver(z.object({ displayName: createNameSchema(t) })),
     defaultValues: { displayName: "" },
   });
-  const { field, fieldState } = useController({ control, name: "displayName" });
-  const { ref: inputRef, value, onChange } = field;
   const { organisationName, inviterName, email, role } = preview;
   const submit = handleSubmit(({ displayName }) => {
     if (!acceptance.isPending) acceptance.mutate(displayName, { onSuccess: onAccepted });
@@ -66,13 +64,11 @@ export function InvitationForm({ header, token, preview, onAccepted }: Invitatio
         />
         <ListRow icon="mail-outline" tint="blue" title={t("team.join.email")} description={email} />
       </ListGroup>
-      <TextField
-        ref={inputRef}
+      <FormTextField
+        control={control}
+        name="displayName"
         label={t("auth.displayName")}
         hint={t("auth.displayNameHint")}
-        error={fieldState.error?.message}
-        value={value}
-        onChangeText={onChange}
         onSubmitEditing={submit}
         icon="person-outline"
         autoCapitalize="words"

@@ -8,9 +8,9 @@ import { RoleList } from "@/components/team/role-list";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { Field } from "@/components/ui/field";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { StackHeader } from "@/components/ui/header";
 import { ScrollScreen } from "@/components/ui/screen";
-import { TextField } from "@/components/ui/text-field";
 import { createEmailSchema } from "@/domain/account-forms";
 import { RULES } from "@/generated/rules";
 import { useErrorMessage } from "@/hooks/use-error-message";
@@ -27,7 +27,6 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
     resolver: zodResolver(z.object({ email: createEmailSchema(t), role: z.enum(RULES.roles) })),
     defaultValues: { email: "", role: "field" as const },
   });
-  const email = useController({ control, name: "email" });
   const role = useController({ control, name: "role" });
 
   function showAddressError(message: string): void {
@@ -50,7 +49,6 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
     }),
   );
 
-  const { ref: emailRef, value: emailValue, onChange: setEmail } = email.field;
   return (
     <ScrollScreen
       header={<StackHeader title={t("team.invite.title")} isModal />}
@@ -66,13 +64,11 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
         </>
       }
     >
-      <TextField
-        ref={emailRef}
+      <FormTextField
+        control={control}
+        name="email"
         label={t("team.invite.email")}
         hint={t("team.invite.emailHint", { days: RULES.limits.invitationLifetimeDays })}
-        error={email.fieldState.error?.message}
-        value={emailValue}
-        onChangeText={setEmail}
         icon="mail-outline"
         inputMode="email"
         autoComplete="off"

@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ComponentProps } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet } from "@/components/ui/sheet";
 import { TextField } from "@/components/ui/text-field";
 import { createNameSchema } from "@/domain/text-rules";
@@ -28,7 +29,6 @@ export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameShee
     resolver: zodResolver(z.object({ displayName: createNameSchema(t) })),
     defaultValues: { displayName: initialName },
   });
-  const { field, fieldState } = useController({ control, name: "displayName" });
   const submit = handleSubmit(({ displayName }) => props.onSubmit(displayName));
 
   return (
@@ -38,12 +38,11 @@ export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameShee
       footer={<Button label={props.submitLabel} isLoading={props.isSaving} onPress={submit} />}
     >
       <ErrorBanner error={props.saveError} />
-      <TextField
+      <FormTextField
+        control={control}
+        name="displayName"
         label={t("auth.displayName")}
         hint={t("auth.displayNameHint")}
-        error={fieldState.error?.message}
-        value={field.value}
-        onChangeText={field.onChange}
         onSubmitEditing={submit}
         icon="person-outline"
         autoFocus

@@ -2,8 +2,8 @@ import { type Control, Controller } from "react-hook-form";
 
 import { useReportOptions } from "@/components/reports/use-report-options";
 import { DateField } from "@/components/ui/date-field";
+import { FormTextField } from "@/components/ui/form-text-field";
 import { SelectField } from "@/components/ui/select-field";
-import { TextField } from "@/components/ui/text-field";
 import type { ProjectFields } from "@/domain/project";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -14,34 +14,14 @@ export function ProjectFormFields({ control }: { control: Control<ProjectFields>
   const { categories } = useReportOptions();
   return (
     <>
-      <Controller
-        control={control}
-        name="name"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <TextField
-            ref={ref}
-            label={t("projects.editor.name")}
-            error={fieldState.error?.message}
-            value={value}
-            onChangeText={onChange}
-          />
-        )}
-      />
-      <Controller
+      <FormTextField control={control} name="name" label={t("projects.editor.name")} />
+      <FormTextField
         control={control}
         name="code"
-        render={({ field: { ref, value, onChange }, fieldState }) => (
-          <TextField
-            ref={ref}
-            label={t("projects.editor.code")}
-            hint={t("projects.editor.codeHint")}
-            error={fieldState.error?.message}
-            value={value}
-            onChangeText={onChange}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        )}
+        label={t("projects.editor.code")}
+        hint={t("projects.editor.codeHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
       <Controller
         control={control}
