@@ -75,3 +75,16 @@ test("keeps the other photos when one cannot be read", async () => {
   await waitFor(() => expect(result.current.photos).toMatchObject([{ localPath: "intact.jpg" }]));
   expect(mockShowError).toHaveBeenCalledWith("photo_not_stored");
 });
+
+test("keeps a photo that arrives while another is being cropped", async () => {
+  const size = { width: 4, height: 3 };
+  mockPhotos.pick.mockResolvedValue({ status: "picked", images: [buildImage("second.jpg")] });
+  const result = renderEditorPhotos({ addedPhotos: [{ path: "first.jpg", ...size }] });
+  const startedCrop = result.current.photos[0]?.crop;
+  await act(() => result.current.addPhotos("gallery"));
+
+  act(() => startedCrop?.replace({ path: "cropped.jpg", ...size }));
+
+  const paths = result.current.photos.map((photo) => photo.localPath);
+  expect(paths).toEqual(["cropped.jpg", "second.jpg"]);
+});

@@ -24,14 +24,14 @@ export function useEditorPhotos(form: ReportForm, storedPhotos: ReportPhoto[]): 
     control: form.control,
     name: ["addedPhotos", "removedPhotoIds"],
   });
-  const capture = usePhotoCapture((photo) =>
-    setAddedPhotos([...form.getValues("addedPhotos"), photo]),
-  );
 
-  function setAddedPhotos(photos: LocalPhoto[]): void {
-    form.setValue("addedPhotos", photos);
+  // Reads the form, because a capture or a crop ends several renders after it started.
+  function updateAddedPhotos(update: (photos: LocalPhoto[]) => LocalPhoto[]): void {
+    form.setValue("addedPhotos", update(form.getValues("addedPhotos")));
     form.clearErrors("addedPhotos");
   }
+
+  const capture = usePhotoCapture((photo) => updateAddedPhotos((current) => [...current, photo]));
 
   function describeStoredPhoto(photo: ReportPhoto): EditorPhoto {
     const remove = () => form.setValue("removedPhotoIds", [...removedPhotoIds, photo.clientId]);
@@ -46,12 +46,15 @@ export function useEditorPhotos(form: ReportForm, storedPhotos: ReportPhoto[]): 
 
   function describeAddedPhoto(photo: LocalPhoto): EditorPhoto {
     const replace = (croppedPhoto: LocalPhoto) =>
-      setAddedPhotos(addedPhotos.map((other) => (other === photo ? croppedPhoto : other)));
+      updateAddedPhotos((current) =>
+        current.map((other) => (other.path === photo.path ? croppedPhoto : other)),
+      );
     return {
       key: photo.path,
       id: null,
       localPath: photo.path,
-      remove: () => setAddedPhotos(addedPhotos.filter((other) => other !== photo)),
+      remove: () =>
+        updateAddedPhotos((current) => current.filter(({ path }) => path !== photo.path)),
       crop: { original: photo, replace },
     };
   }
