@@ -45,15 +45,15 @@ export function useUnsentCount(): number {
   return useOutboxState((state) => state.entries.length);
 }
 
-/** Calls `onNotice` once for each notice. Use it in one component only. */
-export function useSyncNotices(onNotice: (notice: SyncNotice) => void): void {
+/** Passes each notice to `onNotices` once. Use it in one component only. */
+export function useSyncNotices(onNotices: (notices: SyncNotice[]) => void): void {
   const { outboxStore } = useMemberSession();
   const notices = useOutboxState((state) => state.notices);
-  const showNotice = useEffectEvent(onNotice);
+  const showNotices = useEffectEvent(onNotices);
   useEffect(() => {
     const unshownNotices = outboxStore.getState().notices;
     if (unshownNotices.length === 0) return;
     outboxStore.setState({ notices: [] });
-    unshownNotices.forEach((notice) => showNotice(notice));
+    showNotices(unshownNotices);
   }, [notices, outboxStore]);
 }
