@@ -61,6 +61,19 @@ test("a status count opens the project's reports with that status", async ({
   await expect.poll(() => getListedNumbers(page)).toEqual([4]);
 });
 
+test("an empty date can be set to today without the calendar", async ({
+  organisation,
+  openPhone,
+}) => {
+  const { page } = await openPhone(await organisation.addMember("manager"));
+  await fillNewProject(page, "RIO-OOST");
+  await page.getByRole("button", { name: /^Start date/ }).click();
+
+  await page.getByRole("button", { name: "Today" }).click();
+
+  await expect(page.getByRole("button", { name: /^Start date: \d/ })).toBeVisible();
+});
+
 test("a manager creates a project and lands on it", async ({ organisation, openPhone }) => {
   const { page } = await openPhone(await organisation.addMember("manager"));
   await fillNewProject(page, "RIO-OOST");

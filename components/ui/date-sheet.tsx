@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { useState } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/list-group";
@@ -32,7 +33,7 @@ export function DateSheet({ title, value, onChange, onClose, ...props }: DateShe
   const shortcuts = [
     { label: t("common.today"), date: today },
     { label: t("common.tomorrow"), date: addDaysToDate(today, 1) },
-    { label: t("common.nextWeek"), date: addDaysToDate(getWeekStart(today), 7) },
+    { label: t("common.nextWeek"), date: addDaysToDate(getWeekStart(today), daysInWeek) },
   ];
 
   function selectDate(date: IsoDate | null): void {
@@ -64,6 +65,12 @@ export function DateSheet({ title, value, onChange, onClose, ...props }: DateShe
               />
             ))}
           <ListRow title={t("common.pickDate")} onPress={() => setIsCalendarOpen(true)} />
+        </ListGroup>
+      )}
+      {/* The calendar opens on today, and iOS reports no tap on the day that is already selected. */}
+      {isCalendarOpen && !value && (
+        <ListGroup>
+          <ListRow title={t("common.today")} trailing={null} onPress={() => selectDate(today)} />
         </ListGroup>
       )}
       {value && (
