@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet } from "@/components/ui/sheet";
-import { TextField } from "@/components/ui/text-field";
+import type { TextField } from "@/components/ui/text-field";
 import { createNameSchema } from "@/domain/text-rules";
 import { useTranslation } from "@/hooks/use-translation";
 
