@@ -5,5 +5,4 @@ module.exports = {
   platforms: ["web"],
   web: { output: "single" },
   experiments: { reactCompiler: true },
-  extra: { apiUrl: process.env.API_URL ?? "http://localhost:8000" },
 };

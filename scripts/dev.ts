@@ -48,6 +48,7 @@ Sign-in codes and invitation links are printed below. Ctrl-C stops everything.
 function startProcesses(): void {
   const env = {
     API_URL: apiUrl,
+    EXPO_PUBLIC_API_URL: apiUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: options.host,
     BROWSER: "none",
   };

@@ -1,5 +1,3 @@
-import Constants from "expo-constants";
-
 import { connectivity } from "@/dev/stand-ins/browser-connectivity";
 import { DatePicker } from "@/dev/stand-ins/browser-date-picker";
 import { loadFileService } from "@/dev/stand-ins/browser-files";
@@ -15,6 +13,9 @@ import { MapView } from "@/dev/stand-ins/map/map-view";
 import { Marker } from "@/dev/stand-ins/map/marker";
 import { getPreviewSetting, systemCalls } from "@/dev/stand-ins/preview-controls";
 import type { DeviceServices } from "@/device/device-services";
+
+// Not `expo-constants`: on the web, Metro caches its values across runs with another `--api-port`.
+const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000";
 
 const PUSH_TOKEN_KEY = "preview.pushToken";
 
@@ -45,7 +46,7 @@ export async function createBrowserDevice(): Promise<DeviceServices> {
   replayLaunchParameters();
 
   return {
-    apiUrl: getPreviewSetting("preview.apiUrl") ?? Constants.expoConfig?.extra?.apiUrl,
+    apiUrl: getPreviewSetting("preview.apiUrl") ?? API_URL,
     sqlite,
     secureStorage: createBrowserStorage("secure"),
     preferences: createBrowserStorage("preferences"),

@@ -24,7 +24,7 @@ import type { PushTarget } from "@/device/push-gateway";
 import type { Coordinates } from "@/domain/types";
 
 export type PreviewSetting =
-  /** Overrides `API_URL`. */
+  /** Overrides `EXPO_PUBLIC_API_URL`. */
   | "preview.apiUrl"
   /** "true" denies the camera and the gallery. */
   | "preview.isPhotoPermissionDenied"
