@@ -2,6 +2,7 @@ import { QueryClientProvider, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { type CurrentMember, CurrentMemberContext } from "@/hooks/use-current-member";
+import { useInbox } from "@/hooks/use-inbox";
 import { MemberSessionContext } from "@/hooks/use-member-session";
 import { useMembers } from "@/hooks/use-members";
 import { usePositionSender } from "@/hooks/use-positions";
@@ -17,6 +18,7 @@ function ReferenceDataLoader() {
   useQuery({ queryKey: ["me"], queryFn: () => refreshMe().then(() => null) });
   useMembers();
   useProjects();
+  useInbox();
   return null;
 }
 

@@ -1,6 +1,11 @@
 import { PREVIEW_URL } from "@/e2e/support/environment";
 import { expect, test, waitForPush, waitForPushToken } from "@/e2e/support/fixtures";
-import { addComment, createReport } from "@/e2e/support/records";
+import type { TestMember } from "@/e2e/support/members";
+import { addComment, createReport, getData } from "@/e2e/support/records";
+
+async function fetchUnreadCount(member: TestMember): Promise<number> {
+  return (await getData(member.api.GET("/inbox/unread-count"))).unreadCount;
+}
 
 test("a comment is pushed to the assignee, and opening it leads to the report", async ({
   organisation,
@@ -94,4 +99,41 @@ test("offline, the inbox keeps its items and states their age", async ({
 
   await expect(phone.page.getByText("Offline · last updated").last()).toBeVisible();
   await expect(item).toBeVisible();
+});
+
+test("opening a report from the list marks its inbox items as read", async ({
+  organisation,
+  openPhone,
+}) => {
+  const inspector = await organisation.addMember("inspector");
+  await createReport(organisation.admin, { title: "Sunken gully", assigneeId: inspector.id });
+  const { page } = await openPhone(inspector);
+  await expect(page.getByRole("button", { name: "Inbox, 1 unread" })).toBeVisible();
+
+  await page.getByRole("button", { name: "Sunken gully" }).click();
+
+  await expect.poll(() => fetchUnreadCount(inspector)).toBe(0);
+});
+
+test("an item read offline stays read after a restart and a reconnect", async ({
+  organisation,
+  openPhone,
+}) => {
+  const inspector = await organisation.addMember("inspector");
+  await createReport(organisation.admin, { title: "Sunken gully", assigneeId: inspector.id });
+  const { page, goOffline, goOnline, restart } = await openPhone(inspector);
+  const item = page.getByRole("button", { name: "Unread, Marieke van Dijk assigned you" });
+  await expect(page.getByRole("button", { name: "Sunken gully" })).toBeVisible();
+  await page.getByRole("button", { name: "Inbox, 1 unread" }).click();
+  await expect(item).toBeVisible();
+  await goOffline();
+
+  await item.click();
+  // The query cache is written up to a second later.
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("mark-read"));
+  await restart();
+
+  await expect(page.getByRole("button", { name: "Inbox", exact: true })).toBeVisible();
+  await goOnline();
+  await expect.poll(() => fetchUnreadCount(inspector)).toBe(0);
 });

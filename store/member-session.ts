@@ -23,7 +23,7 @@ export async function openMemberSession(
   userId: string,
 ): Promise<MemberSession> {
   const [queryCache, memberSync] = await Promise.all([
-    openQueryCache(device.preferences, userId),
+    openQueryCache(device.preferences, api, userId),
     openMemberSync(device, api, userId),
   ]);
   const { queryClient } = queryCache;

@@ -5,7 +5,9 @@ import {
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 
+import type { ApiClient } from "@/api/client";
 import type { KeyValueStorage } from "@/device/key-value-storage";
+import { registerMarkReadMutation } from "@/store/inbox-cache";
 
 const STALE_TIME_MS = 30_000;
 
@@ -28,10 +30,12 @@ const PERSISTED_KEYS = ["members", "projects", "dashboard", "positions", "inbox"
 /** Opens one member's query cache. Persisted queries never expire. */
 export async function openQueryCache(
   storage: KeyValueStorage,
+  api: ApiClient,
   userId: string,
 ): Promise<QueryCache> {
   const queryClient = createQueryClient();
   PERSISTED_KEYS.forEach((key) => queryClient.setQueryDefaults([key], { gcTime: Infinity }));
+  registerMarkReadMutation(queryClient, api);
 
   let isErased = false;
   const persister = createAsyncStoragePersister({
@@ -49,6 +53,7 @@ export async function openQueryCache(
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
   await queryClient.invalidateQueries({ refetchType: "none" });
+  void queryClient.resumePausedMutations();
   const unsubscribe = persistQueryClientSubscribe({
     queryClient,
     persister,

@@ -25,10 +25,8 @@ export function InboxScreen({ navigation }: MemberScreenProps<"Inbox">) {
   const markRead = useMarkInboxRead();
   const newestId = inbox.data?.[0]?.id;
 
-  function openItem({ reportId, readAt }: InboxItem): void {
+  function openItem({ reportId }: InboxItem): void {
     navigation.navigate("ReportDetail", { reportId });
-    // Offline, the report still opens and its items stay unread.
-    if (readAt === null) markRead.mutate({ reportId });
   }
 
   function loadNextPage(): void {

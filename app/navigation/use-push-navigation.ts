@@ -1,12 +1,10 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 
-import { useMarkInboxRead } from "@/hooks/use-inbox";
 import { usePush } from "@/hooks/use-push";
 
 /** An opened push leads to its report, or to the inbox when it is about several reports. */
 export function usePushNavigation(): void {
   const navigation = useNavigation();
-  const markRead = useMarkInboxRead();
 
   usePush(({ reportId }) => {
     if (reportId === null) {
@@ -15,6 +13,5 @@ export function usePushNavigation(): void {
     }
     // `navigate` would reuse an open detail screen, with the comment typed for another report.
     navigation.dispatch(StackActions.push("ReportDetail", { reportId }));
-    markRead.mutate({ reportId });
   });
 }

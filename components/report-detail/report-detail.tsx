@@ -20,6 +20,7 @@ import { useTransitionFlow } from "@/components/report-detail/use-transition-flo
 import { ScrollScreen } from "@/components/ui/screen";
 import type { Report } from "@/domain/report";
 import { usePermission } from "@/hooks/use-current-member";
+import { useMarkReportRead } from "@/hooks/use-inbox";
 import { useReportPhotoCapture } from "@/hooks/use-report-photo-capture";
 import { useRefresh } from "@/hooks/use-sync-status";
 import { useToast } from "@/hooks/use-toast";
@@ -36,6 +37,7 @@ export function ReportDetail({ report }: { report: Report }) {
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
   const { scrollRef, revealSentComment, handleThreadLayout } = useThreadScroll(isComposing);
   const { otherTransition, sheetTransition } = flow;
+  useMarkReportRead(report.id);
 
   const footer = isComposing ? (
     <CommentComposer
