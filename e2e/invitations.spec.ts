@@ -81,6 +81,16 @@ test("a used link says so", async ({ organisation, openPhone }) => {
   await expect(page.getByText("This invitation was already used")).toBeVisible();
 });
 
+test("an expired link says so", async ({ organisation, openPhone }) => {
+  const { page } = await openPhone();
+  const link = await getAppLink(page, await inviteInspector(organisation.admin));
+  await organisation.expireInvitations();
+
+  await launchByLink(page, link);
+
+  await expect(page.getByText("This invitation has expired")).toBeVisible();
+});
+
 test("a link opened offline loads on reconnect", async ({ organisation, openPhone }) => {
   const phone = await openPhone();
   const link = await getAppLink(phone.page, await inviteInspector(organisation.admin));

@@ -115,10 +115,7 @@ test("a creation that the server refused is corrected and sent", async ({
   await page.getByRole("button", { name: "Due date: No date" }).click();
   await page.getByRole("button", { name: "Tomorrow" }).click();
   await saveReport(editor);
-  await organisation.admin.api.PATCH("/members/{id}", {
-    params: { path: { id: planner.id } },
-    body: { role: "field" },
-  });
+  await organisation.setRole(planner, "field");
   await goOnline();
 
   await page.getByRole("button", { name: "1 change could not be sent" }).click();

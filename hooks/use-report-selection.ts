@@ -4,6 +4,7 @@ import { useCallback, useState } from "react";
 import { BackHandler } from "react-native";
 
 import type { ReportSummary } from "@/domain/report";
+import { usePermission } from "@/hooks/use-current-member";
 
 export type ReportSelection = {
   isActive: boolean;
@@ -18,7 +19,8 @@ export type ReportSelection = {
 
 export function useReportSelection(): ReportSelection {
   const [reportsById, setReportsById] = useState<Record<string, ReportSummary> | null>(null);
-  const isActive = reportsById !== null;
+  const canTriage = usePermission("schedule_reports");
+  const isActive = canTriage && reportsById !== null;
 
   useFocusEffect(
     useCallback(() => {

@@ -6,6 +6,7 @@ import { ImportScreen } from "@/app/imports/import-screen";
 import type { MemberRoutes } from "@/app/navigation/routes";
 import { useStackOptions } from "@/app/navigation/stack-options";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
+import { useRoleChangeNotice } from "@/app/navigation/use-role-change-notice";
 import { WeekPlanScreen } from "@/app/plan/week-plan-screen";
 import { ProjectDetailScreen } from "@/app/projects/project-detail-screen";
 import { ProjectEditorScreen } from "@/app/projects/project-editor-screen";
@@ -20,35 +21,55 @@ import { PasskeysScreen } from "@/app/settings/passkeys-screen";
 import { InviteMemberScreen } from "@/app/team/invite-member-screen";
 import { MemberProfileScreen } from "@/app/team/member-profile-screen";
 import { TeamScreen } from "@/app/team/team-screen";
+import { hasPermission } from "@/domain/permissions";
+import type { Permission } from "@/domain/types";
+import { useCurrentMember } from "@/hooks/use-current-member";
 
 const Stack = createStackNavigator<MemberRoutes>();
 
+/** A screen exists only while the role permits it, so a role change closes it when it is open. */
 export function MemberNavigator() {
+  const { role } = useCurrentMember().user;
+  const isAllowed = (permission: Permission) => hasPermission(role, permission);
+  useRoleChangeNotice();
+
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-
       <Stack.Screen name="ReportList" component={ReportListScreen} />
-      <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
       <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
-
-      <Stack.Screen name="WeekPlan" component={WeekPlanScreen} />
-      <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-      <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
-      <Stack.Screen name="ProjectMap" component={ProjectMapScreen} />
-      <Stack.Screen name="ProjectsMap" component={ProjectsMapScreen} />
-
-      <Stack.Screen name="Team" component={TeamScreen} />
-      <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
-      <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
-
-      <Stack.Screen name="Exports" component={ExportsScreen} />
-      <Stack.Screen name="Import" component={ImportScreen} />
-
-      <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
       <Stack.Screen name="AccountSettings" component={AccountSettingsScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+
+      {isAllowed("contribute") && (
+        <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
+      )}
+      {isAllowed("view_week_plan") && <Stack.Screen name="WeekPlan" component={WeekPlanScreen} />}
+      {isAllowed("view_projects_tab") && (
+        <>
+          <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+          <Stack.Screen name="ProjectMap" component={ProjectMapScreen} />
+          <Stack.Screen name="ProjectsMap" component={ProjectsMapScreen} />
+        </>
+      )}
+      {isAllowed("manage_projects") && (
+        <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
+      )}
+      {isAllowed("view_team") && (
+        <>
+          <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="MemberProfile" component={MemberProfileScreen} />
+        </>
+      )}
+      {isAllowed("manage_team") && (
+        <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+      )}
+      {isAllowed("export_reports") && <Stack.Screen name="Exports" component={ExportsScreen} />}
+      {isAllowed("import_reports") && <Stack.Screen name="Import" component={ImportScreen} />}
+      {isAllowed("manage_organisation") && (
+        <Stack.Screen name="OrganisationSettings" component={OrganisationSettingsScreen} />
+      )}
     </Stack.Navigator>
   );
 }

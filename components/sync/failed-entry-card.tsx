@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { SPACING } from "@/constants/layout";
 import type { OutboxEntry } from "@/domain/outbox";
+import { usePermission } from "@/hooks/use-current-member";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useReportActions } from "@/hooks/use-report-actions";
 import { useToast } from "@/hooks/use-toast";
@@ -22,6 +23,7 @@ export function FailedEntryCard({ entry, onNavigate }: FailedEntryCardProps) {
   const { showError } = useToast();
   const { retryItems, discardItems } = useReportActions();
   const [isConfirming, setIsConfirming] = useState(false);
+  const canContribute = usePermission("contribute");
   const isCreation = entry.kind === "report";
 
   function openEditor(): void {
@@ -43,7 +45,7 @@ export function FailedEntryCard({ entry, onNavigate }: FailedEntryCardProps) {
           onPress={() => setIsConfirming(true)}
           style={styles.button}
         />
-        {isCreation && entry.lastError?.isRefusal && (
+        {canContribute && isCreation && entry.lastError?.isRefusal && (
           <Button
             isCompact
             variant="secondary"

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { Member } from "@/api/members";
@@ -14,7 +13,6 @@ import { useTranslation } from "@/hooks/use-translation";
 
 export function RoleSheet({ member, onClose }: { member: Member; onClose: () => void }) {
   const t = useTranslation();
-  const navigation = useNavigation();
   const { showSuccess } = useToast();
   const { user } = useCurrentMember();
   const updateMember = useUpdateMember(member.id);
@@ -24,7 +22,6 @@ export function RoleSheet({ member, onClose }: { member: Member; onClose: () => 
   function finishChange(): void {
     onClose();
     showSuccess(t("team.role.changed", { role: t(`common.role.${role}`) }));
-    if (isSelfDemotion) navigation.navigate("Tabs", undefined, { pop: true });
   }
 
   const footer = (

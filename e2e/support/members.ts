@@ -15,6 +15,8 @@ export type TestOrganisation = {
   name: string;
   admin: TestMember;
   addMember: (role: Role, displayName?: string) => Promise<TestMember>;
+  setRole: (member: TestMember, role: Role) => Promise<void>;
+  expireInvitations: () => Promise<void>;
 };
 
 const DISPLAY_NAME_BY_ROLE: Record<Role, string> = {
@@ -67,7 +69,15 @@ export async function createOrganisation(
     return signInMember(apiUrl, await postFixture(apiUrl, path, { role, displayName }));
   }
 
-  return { id, name, admin: await addMember("admin"), addMember };
+  const admin = await addMember("admin");
+
+  async function setRole(member: TestMember, role: Role) {
+    await admin.api.PATCH("/members/{id}", { params: { path: { id: member.id } }, body: { role } });
+  }
+
+  const expireInvitations = () =>
+    postFixture<void>(apiUrl, `/organisations/${id}/expire-invitations`);
+  return { id, name, admin, addMember, setRole, expireInvitations };
 }
 
 /** Generates 40 projects, 60 members and `reportCount` reports, and returns the members. */

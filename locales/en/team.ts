@@ -21,6 +21,7 @@ export const team = {
     title: "Role",
     change: "Change role",
     changed: "Role changed to %{role}",
+    yoursChanged: "Your role is now %{role}.",
     selfDemotion: "You will lose your admin rights.",
   },
   invite: {

@@ -23,6 +23,7 @@ export const team: typeof source = {
     title: "Rol",
     change: "Rol wijzigen",
     changed: "Rol gewijzigd in %{role}",
+    yoursChanged: "Je rol is nu %{role}.",
     selfDemotion: "Je verliest je beheerrechten.",
   },
   invite: {

@@ -3,12 +3,13 @@
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Response
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from berm.access.permissions import Role
 from berm.accounts.schemas import TokenPair
 from berm.accounts.sign_ins import get_or_create_account, start_sign_in
 from berm.context import Context, Now, Session
+from berm.invitations.models import Invitation
 from berm.live.publishing import Resource, publish_change
 from berm.members.models import User
 from berm.organisations.models import Organisation
@@ -59,6 +60,13 @@ async def create_member(org_id: UUID, request: MemberRequest, session: Session) 
     user = await insert_member(session, organisation, email, request.display_name, request.role)
     await publish_change(session, org_id, Resource.MEMBERS)
     return FixtureMember.model_validate(user)
+
+
+@router.post("/organisations/{org_id}/expire-invitations")
+async def expire_invitations(org_id: UUID, session: Session, now: Now) -> None:
+    await session.execute(
+        update(Invitation).where(Invitation.org_id == org_id).values(expires_at=now)
+    )
 
 
 @router.post("/demo-members/{role}")
