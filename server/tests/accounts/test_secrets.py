@@ -1,5 +1,7 @@
 import logging
 import secrets
+import subprocess
+import sys
 
 import pytest
 from pydantic import ValidationError
@@ -23,6 +25,15 @@ def test_server_refuses_a_missing_or_weak_secret(settings, monkeypatch, jwt_secr
 
     with pytest.raises(ValidationError, match="jwt_secret"):
         Settings(**values)
+
+
+def test_uvicorn_with_several_workers_exits_without_a_secret(monkeypatch):
+    monkeypatch.delenv("JWT_SECRET", raising=False)
+    command = [sys.executable, "-m", "uvicorn", "berm.main:app", "--workers=2", "--port=0"]
+
+    result = subprocess.run(command, capture_output=True, text=True, timeout=120)
+
+    assert "jwt_secret" in result.stderr
 
 
 async def test_sign_in_logs_no_code_or_token(client, context, caplog):
