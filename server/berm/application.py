@@ -1,5 +1,6 @@
 """Assembles the FastAPI application."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,6 +15,7 @@ from berm.database import create_engine
 from berm.delivery.job_queue import JobQueue
 from berm.error_handlers import register_error_handlers
 from berm.live.hub import LiveHub
+from berm.reports.feed_slots import FEED_SLOT_COUNT
 from berm.routes import router
 from berm.settings import Settings
 
@@ -39,6 +41,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     app.state.context = AppContext(settings, engine, create_session, clock, job_queue)
     install_access_log_redaction()
     app.state.live_hub = LiveHub(app.state.context)
+    app.state.feed_slots = asyncio.Semaphore(FEED_SLOT_COUNT)
     app.add_middleware(PayloadTooLargeMiddleware)
     # Starlette leaves JPEG uncompressed. Higher levels cost much more time for a few percent.
     app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=3)

@@ -2,9 +2,10 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -43,6 +44,10 @@ class Base(DeclarativeBase):
     }
 
 
+def get_column_values(record: Base) -> dict[str, Any]:
+    return {column.key: getattr(record, column.key) for column in record.__table__.columns}
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         settings.sqlalchemy_url,
@@ -53,6 +58,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_pre_ping=True,
         # Parameters hold positions and message bodies, which must not reach the log.
         hide_parameters=True,
+        # A feed page holds 2,000 JSON values; `json.loads` took 40% of its time.
+        json_deserializer=from_json,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "options": f"-c lock_timeout={LOCK_TIMEOUT_MS} -c timezone=UTC",

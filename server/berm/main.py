@@ -1,5 +1,6 @@
 """Production entry point: `uvicorn berm.main:app`."""
 
+import gc
 import sys
 
 from pydantic import ValidationError
@@ -16,3 +17,5 @@ except ValidationError as error:
     sys.exit(STARTUP_FAILURE)
 
 app = create_app(settings)
+# Each full garbage collection would otherwise pause the event loop to scan all imported objects.
+gc.freeze()

@@ -33,6 +33,9 @@ router = APIRouter(
     max_body_size=JSON_BODY_MAX_BYTES,
 )
 
+# Routes are matched in this order, so the busiest come first.
+router.include_router(reports_router)
+router.include_router(photos_router)
 router.include_router(health.router)
 router.include_router(auth_router)
 router.include_router(me_router)
@@ -40,8 +43,6 @@ router.include_router(passkeys_router)
 router.include_router(association_router)
 router.include_router(organisations_router)
 router.include_router(members_router)
-router.include_router(reports_router)
-router.include_router(photos_router)
 router.include_router(exports_router)
 router.include_router(imports_router)
 router.include_router(live_router)

@@ -1,8 +1,10 @@
 """Organisation scoping: every record that a request names by id is loaded here."""
 
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.database import Base
@@ -11,11 +13,18 @@ from berm.errors import ApiError, ErrorCode
 Record = TypeVar("Record", bound=Base)
 
 
+@cache
+def select_scoped(model: type[Base]) -> Select[Any]:
+    """Cached, because building a statement takes as long as running it."""
+    return select(model).filter_by(id=bindparam("id"), org_id=bindparam("org_id"))
+
+
 async def get_scoped(
     session: AsyncSession, model: type[Record], record_id: UUID, org_id: UUID
 ) -> Record:
     """Load a record of `org_id`. Another organisation's record is 404, like a missing one."""
-    record = await session.get(model, record_id)
-    if record is None or getattr(record, "org_id") != org_id:  # noqa: B009
+    key = {"id": record_id, "org_id": org_id}
+    record: Record | None = await session.scalar(select_scoped(model), key)
+    if record is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"{model.__name__} {record_id} does not exist")
     return record

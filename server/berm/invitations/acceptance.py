@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.accounts.models import Account
 from berm.accounts.sign_ins import get_or_create_account, lock_account
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
 from berm.errors import ApiError, ErrorCode
 from berm.invitations.models import Invitation
 from berm.invitations.schemas import InvitationPreviewResponse
@@ -99,5 +99,5 @@ async def join_organisation(
     member.auth_id = account.id
     member.display_name = display_name
     member.status = MemberStatus.ACTIVE
-    event = record_activity(session, member, ActivityType.MEMBER_JOINED, member.id, now)
+    event = build_activity_event(member, ActivityType.MEMBER_JOINED, member.id, now)
     await publish_change(session, member.org_id, Resource.MEMBERS, event=event)

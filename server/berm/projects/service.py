@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.access.scoping import get_scoped
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
 from berm.errors import ApiError, ErrorCode, InvalidFieldError
 from berm.live.publishing import Resource, publish_change
 from berm.members.models import MemberStatus, User
@@ -40,7 +40,7 @@ async def create_project(
     project = Project(id=uuid4(), org_id=user.org_id, created_by=user.id, **dict(request))
     await validate_project(session, project)
     session.add(project)
-    event = record_activity(session, user, ActivityType.PROJECT_CREATED, project.id, now)
+    event = build_activity_event(user, ActivityType.PROJECT_CREATED, project.id, now)
     await publish_change(session, user.org_id, Resource.PROJECTS, event=event)
     return project
 

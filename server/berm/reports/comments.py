@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.access.dependencies import check_permission
 from berm.access.permissions import Permission
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
 from berm.members.models import User
 from berm.notifications.service import notify_comment_added
 from berm.reports.documents import ReportWriteResult
@@ -32,6 +32,6 @@ async def add_comment(
         created_at=created_at,
     )
     session.add(comment)
-    event = record_activity(session, user, ActivityType.COMMENT_ADDED, report_id, created_at)
+    event = build_activity_event(user, ActivityType.COMMENT_ADDED, report_id, created_at)
     await notify_comment_added(session, user, write.report, request.body, now)
     return await finish_write(session, write, created_at, event=event)

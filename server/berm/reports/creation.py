@@ -7,7 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.access.dependencies import check_permission
 from berm.access.permissions import Permission
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
+from berm.database import get_column_values
+from berm.errors import ApiError
 from berm.live.publishing import Resource, publish_change
 from berm.members.models import User
 from berm.notifications.service import notify_report_created
@@ -15,7 +17,7 @@ from berm.organisations.locking import lock_organisation
 from berm.reports import field_rules
 from berm.reports.documents import ReportWriteResult
 from berm.reports.enums import ReportStatus
-from berm.reports.insertion import get_column_values, insert_report
+from berm.reports.insertion import insert_report
 from berm.reports.models import Report
 from berm.reports.schemas import CreateReportRequest
 from berm.reports.writing import (
@@ -70,24 +72,24 @@ async def create_report(
     """Return the report, and whether this call created it."""
     org_id, client_id = user.org_id, request.client_id
     key = {"org_id": org_id, "client_id": client_id}
-    if existing_id := await session.scalar(SELECT_ID_BY_CLIENT_ID, key):
-        return await repeat_result(session, org_id, existing_id, client_id), False
-
-    report = await build_report(session, user, request, now)
+    try:
+        report = await build_report(session, user, request, now)
+    except ApiError:
+        # The retry of a committed creation succeeds, even when its checks now fail.
+        if existing_id := await session.scalar(SELECT_ID_BY_CLIENT_ID, key):
+            return await repeat_result(session, org_id, existing_id, client_id), False
+        raise
     if not await insert_report(session, report):
-        # A parallel retry committed after the lookup above.
         await session.rollback()
-        winner_id = (await session.scalars(SELECT_ID_BY_CLIENT_ID, key)).one()
-        return await repeat_result(session, org_id, winner_id, client_id), False
+        existing_id = (await session.scalars(SELECT_ID_BY_CLIENT_ID, key)).one()
+        return await repeat_result(session, org_id, existing_id, client_id), False
 
     notices = []
     # The report row itself deduplicates a creation; a receipt is needed only to repeat a notice.
     if report.assignee_id != request.assignee_id:
         notices.append(field_rules.ASSIGNEE_UNAVAILABLE)
         add_receipt(session, report, client_id, notices)
-    event = record_activity(
-        session, user, ActivityType.REPORT_CREATED, report.id, report.created_at
-    )
+    event = build_activity_event(user, ActivityType.REPORT_CREATED, report.id, report.created_at)
     await notify_report_created(session, user, report, now)
     await publish_change(session, org_id, Resource.REPORTS, event=event)
     # A new report has no children, which saves reading the document back.

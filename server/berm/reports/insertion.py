@@ -4,12 +4,11 @@ Creation is the most frequent write. Separate lock, update and insert statements
 more CPU time, and held the lock for twice as many round trips.
 """
 
-from typing import Any
-
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from berm.database import get_column_values
 from berm.organisations.models import Organisation
 from berm.reports.models import Report
 
@@ -37,10 +36,6 @@ INSERT_REPORT = (
     .on_conflict_do_nothing(index_elements=["org_id", "client_id"])
     .returning(Report.__table__.c.number, Report.__table__.c.version)
 )
-
-
-def get_column_values(report: Report) -> dict[str, Any]:
-    return {name: getattr(report, name) for name in COLUMN_NAMES}
 
 
 async def insert_report(session: AsyncSession, report: Report) -> bool:

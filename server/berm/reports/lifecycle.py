@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.access.transitions import TRANSITION_RULES
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
 from berm.errors import ApiError, ErrorCode, InvalidFieldError
 from berm.members.models import User
 from berm.notifications.service import notify_work_returned
@@ -63,8 +63,8 @@ async def change_status(
         at=changed_at,
     )
     session.add(status_change)
-    event = record_activity(
-        session, user, ActivityType.STATUS_CHANGED, report.id, changed_at, report.status
+    event = build_activity_event(
+        user, ActivityType.STATUS_CHANGED, report.id, changed_at, report.status
     )
     if request.from_status == ReportStatus.COMPLETED and report.status == ReportStatus.IN_PROGRESS:
         await notify_work_returned(session, user, report, request.note or "", now)

@@ -33,6 +33,14 @@ SELECT_DOCUMENTS = select(
     aggregate_children(StatusChange, StatusChange.sequence),
 ).where(Report.org_id == bindparam("org_id"))
 SELECT_DOCUMENT = SELECT_DOCUMENTS.where(Report.id == bindparam("report_id"))
+SELECT_VERSION_RANGE = SELECT_DOCUMENTS.where(
+    Report.version.between(bindparam("first_version"), bindparam("last_version"))
+).limit(bindparam("limit"))
+SELECT_ASCENDING_PAGE = SELECT_VERSION_RANGE.order_by(Report.version)
+SELECT_DESCENDING_PAGE = SELECT_VERSION_RANGE.order_by(Report.version.desc())
+SELECT_FEED_STATE = select(
+    Organisation.feed_epoch, Organisation.last_report_version, Organisation.last_report_number
+).where(Organisation.id == bindparam("org_id"))
 
 
 async def read_document(session: AsyncSession, org_id: UUID, report_id: UUID) -> ReportDocument:
@@ -50,16 +58,20 @@ async def read_feed_page(
     before_version: int | None,
     limit: int,
 ) -> ReportFeedPage:
-    organisation = await session.get_one(Organisation, org_id)
+    organisation = (await session.execute(SELECT_FEED_STATE, {"org_id": org_id})).one()
     # A write that commits after the counter was read belongs to the next pull.
-    query = SELECT_DOCUMENTS.where(Report.version <= organisation.last_report_version)
+    last_version = organisation.last_report_version
     if before_version is not None:
-        query = query.where(Report.version < before_version)
-    if after_version is None:
-        query = query.order_by(Report.version.desc())
-    else:
-        query = query.where(Report.version > after_version).order_by(Report.version)
-    result = await session.execute(query.limit(limit + 1), {"org_id": org_id})
+        last_version = min(last_version, before_version - 1)
+    result = await session.execute(
+        SELECT_DESCENDING_PAGE if after_version is None else SELECT_ASCENDING_PAGE,
+        {
+            "org_id": org_id,
+            "first_version": (after_version or 0) + 1,
+            "last_version": last_version,
+            "limit": limit + 1,
+        },
+    )
     column_names = list(result.keys())
     rows = result.all()
 

@@ -3,13 +3,14 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Depends, Path, Query, Response
 
 from berm.access.dependencies import CurrentUser
 from berm.context import Now, Session
 from berm.limits import FEED_PAGE_MAX_REPORTS
 from berm.reports import comments, creation, editing, lifecycle, reading
 from berm.reports.documents import ReportDocument, ReportFeedPage, ReportWriteResult
+from berm.reports.feed_slots import hold_feed_slot
 from berm.reports.schemas import (
     AddCommentRequest,
     ChangeStatusRequest,
@@ -24,7 +25,8 @@ router = APIRouter(prefix="/reports", tags=["reports"])
 ReportId = Annotated[UUID, Path(alias="id")]
 
 
-@router.get("")
+# scope="function" frees the slot before the response is sent to a slow phone.
+@router.get("", dependencies=[Depends(hold_feed_slot, scope="function")])
 async def list_reports(
     session: Session,
     user: CurrentUser,

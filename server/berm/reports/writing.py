@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.access.scoping import get_scoped
-from berm.activity.schemas import ActivityEventResponse
+from berm.activity.models import ActivityEvent
 from berm.errors import InvalidFieldError
 from berm.live.publishing import Resource, publish_change
 from berm.members.models import User
@@ -86,7 +86,7 @@ async def finish_write(
     write: ReportWrite,
     at: datetime,
     *,
-    event: ActivityEventResponse | None = None,
+    event: ActivityEvent | None = None,
     notices: Sequence[WriteNotice] = (),
     removed_photo_id: UUID | None = None,
 ) -> ReportWriteResult:

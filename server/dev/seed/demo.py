@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from berm.access.permissions import Role
 from berm.accounts.models import Account
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
 from berm.invitations.models import Invitation
 from berm.limits import INVITATION_LIFETIME_DAYS
 from berm.members.models import MemberStatus, User
@@ -82,7 +82,7 @@ async def insert_project(
     crew = [member for member in members if member.role not in (Role.ADMIN, Role.VIEWER)]
     for member in random.sample(crew, random.randint(2, 6)):
         session.add(ProjectMember(project_id=project.id, user_id=member.id, added_at=started_at))
-    record_activity(session, manager, ActivityType.PROJECT_CREATED, project.id, started_at)
+    session.add(build_activity_event(manager, ActivityType.PROJECT_CREATED, project.id, started_at))
     return project
 
 

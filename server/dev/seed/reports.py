@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.access.permissions import Role
 from berm.activity.models import ActivityType
-from berm.activity.service import record_activity
+from berm.activity.service import build_activity_event
 from berm.members.models import User
 from berm.notifications.models import InboxItem, NotificationType
 from berm.organisations.locking import allocate_report_numbers, allocate_report_versions
@@ -87,7 +87,9 @@ class ReportSeeder:
         )
         self.session.add(report)
         await self.session.flush()
-        record_activity(self.session, author, ActivityType.REPORT_CREATED, report.id, created_at)
+        self.session.add(
+            build_activity_event(author, ActivityType.REPORT_CREATED, report.id, created_at)
+        )
         self.photos.add_photos(report, author, work.scene, PhotoStage.BEFORE, random.randint(1, 2))
         if report.priority is Priority.URGENT:
             for role in (Role.ADMIN, Role.MANAGER):
@@ -134,7 +136,9 @@ class ReportSeeder:
             )
         )
         report.status = status
-        record_activity(self.session, actor, ActivityType.STATUS_CHANGED, report.id, at, status)
+        self.session.add(
+            build_activity_event(actor, ActivityType.STATUS_CHANGED, report.id, at, status)
+        )
 
     def schedule(self, report: Report, planner: User, assignee: User) -> None:
         report.assignee_id = assignee.id
@@ -157,7 +161,7 @@ class ReportSeeder:
                 created_at=at,
             )
         )
-        record_activity(self.session, author, ActivityType.COMMENT_ADDED, report.id, at)
+        self.session.add(build_activity_event(author, ActivityType.COMMENT_ADDED, report.id, at))
         self.notify(recipient, author, report, NotificationType.COMMENT, body)
 
     def notify(
