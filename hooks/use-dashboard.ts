@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { type Dashboard, fetchDashboard } from "@/api/dashboard";
@@ -12,6 +13,8 @@ export function useDashboard(): UseQueryResult<Dashboard> {
   return useQuery({
     queryKey: ["dashboard"],
     queryFn: () => fetchDashboard(api),
+    // A hidden tab stays mounted, and would refetch after every change to a report.
+    subscribed: useIsFocused(),
     // The counters change at midnight without a live message.
     refetchInterval: ({ state: { data } }) =>
       data && data.days.at(-1)?.day !== today ? NEW_DAY_REFETCH_INTERVAL_MS : false,

@@ -1,4 +1,4 @@
-import { focusManager } from "@tanstack/react-query";
+import { focusManager, QueryObserver } from "@tanstack/react-query";
 
 import { FakeWebSocket } from "@/dev/testing/fake-web-socket";
 import { countSessionReports, setUpSyncedSession } from "@/dev/testing/synced-session";
@@ -44,6 +44,23 @@ test.each([
 
   expect(queryClient.getQueryState([key])?.isInvalidated).toBe(true);
 });
+
+test.each([
+  { showsFigures: true, expectedFetchCount: 1 },
+  { showsFigures: false, expectedFetchCount: 0 },
+])(
+  "a message about reports fetches the projects $expectedFetchCount times when showsFigures is $showsFigures",
+  async ({ showsFigures, expectedFetchCount }) => {
+    const queryFn = jest.fn(async () => []);
+    const options = { queryKey: ["projects"], queryFn, initialData: [], meta: { showsFigures } };
+    new QueryObserver(session.memberSession.queryClient, options).subscribe(jest.fn());
+
+    FakeWebSocket.getLatest().announce(["reports"]);
+    await advanceTime();
+
+    expect(queryFn).toHaveBeenCalledTimes(expectedFetchCount);
+  },
+);
 
 test("a reconnected socket catches up on what it missed", async () => {
   FakeWebSocket.getLatest().close(1006);

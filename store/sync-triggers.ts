@@ -30,11 +30,17 @@ export function startSyncTriggers(
     keys.forEach((key) => void queryClient.invalidateQueries({ queryKey: [key] }));
   }
 
+  /** Every phone holds the project list for its names, but few have its figures on screen. */
+  function invalidateFigures(): void {
+    invalidateKeys(["dashboard", "export-count"]);
+    const queryKey = ["projects"];
+    const observers = queryClient.getQueryCache().find({ queryKey })?.observers ?? [];
+    const isShown = observers.some(({ options }) => options.meta?.showsFigures);
+    void queryClient.invalidateQueries({ queryKey, refetchType: isShown ? "active" : "none" });
+  }
+
   const pullChanges = throttle(engine.pullChanges, PULL_INTERVAL_MS);
-  const refreshFigures = throttle(
-    () => invalidateKeys(["dashboard", "projects", "export-count"]),
-    FIGURES_REFRESH_INTERVAL_MS,
-  );
+  const refreshFigures = throttle(invalidateFigures, FIGURES_REFRESH_INTERVAL_MS);
   const refreshInbox = throttle(
     () => invalidateKeys(QUERY_KEYS_BY_RESOURCE.inbox),
     INBOX_REFRESH_INTERVAL_MS,
