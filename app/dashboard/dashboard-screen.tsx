@@ -17,14 +17,14 @@ function EmptyDashboard() {
   const canCreate = usePermission("contribute");
   const canImport = usePermission("import_reports");
   const createAction = {
-    label: t("dashboard.empty.create"),
+    label: t("reports.createReport"),
     onPress: () => navigation.navigate("ReportEditor"),
   };
   return (
     <>
       <EmptyState
         icon="document-text-outline"
-        title={t("dashboard.empty.title")}
+        title={t("reports.emptyTitle")}
         description={t("dashboard.empty.description")}
         action={canCreate ? createAction : undefined}
       />

@@ -61,7 +61,7 @@ export function MapScreen() {
             label={
               criterionCount > 0
                 ? t("map.activeFilters", { count: criterionCount })
-                : t("map.filters")
+                : t("reports.filter.title")
             }
             isSelected={criterionCount > 0}
             onPress={() => setOpenSheet("filter")}

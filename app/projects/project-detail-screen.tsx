@@ -53,7 +53,7 @@ export function ProjectDetailScreen({ navigation, route }: MemberScreenProps<"Pr
   );
   const footer = project && project.status !== "closed" && (
     <Button
-      label={t("projects.detail.newReport")}
+      label={t("reports.newReport")}
       icon="add"
       onPress={() => navigation.navigate("ReportEditor", { projectId })}
     />

@@ -30,7 +30,7 @@ export function OrganisationSettingsScreen() {
   const pendingChanges = update.isPending ? update.variables : {};
 
   function saveChanges(changes: OrganisationChanges): void {
-    const onSuccess = () => showSuccess(t("organisation.saved"));
+    const onSuccess = () => showSuccess(t("common.saved"));
     update.mutate(changes, { onSuccess, onError: showError });
   }
 

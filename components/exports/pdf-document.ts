@@ -48,13 +48,16 @@ export function renderPdfHtml(content: PdfContent, context: PdfContext): string 
       { label: t("common.field.assigneeId"), value: report.assigneeName },
       { label: t("common.field.dueDate"), value: formatFullDate(report.dueDate) },
       { label: t("exports.dateBasis.completed"), value: formatFullDay(report.completedAt) },
-      { label: t("exports.pdf.reference"), value: report.reference },
+      { label: t("common.field.reference"), value: report.reference },
     ];
     const getPhotoUri = (photoId: string | null) => photoId && content.photoUriById.get(photoId);
     const afterUri = getPhotoUri(report.afterPhotoId);
     const photos = [
-      { uri: getPhotoUri(report.firstPhotoId), caption: afterUri ? t("exports.pdf.before") : "" },
-      { uri: afterUri, caption: t("exports.pdf.after") },
+      {
+        uri: getPhotoUri(report.firstPhotoId),
+        caption: afterUri ? t("detail.photos.stage.before") : "",
+      },
+      { uri: afterUri, caption: t("detail.photos.stage.after") },
     ];
     return {
       ...report,

@@ -37,7 +37,7 @@ function ReasonSheet({ reason, notices, onClose }: ReasonSheetProps) {
       </ListGroup>
       {notices.length > shownCount && (
         <Button
-          label={t("imports.preview.showMore")}
+          label={t("common.showMore")}
           variant="secondary"
           onPress={() => setShownCount(shownCount * 2)}
         />

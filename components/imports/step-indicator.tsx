@@ -13,7 +13,7 @@ export function StepIndicator({ labels, currentIndex }: StepIndicatorProps) {
   const t = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const position = t("imports.stepPosition", { number: currentIndex + 1, total: labels.length });
+  const position = t("common.step", { number: currentIndex + 1, total: labels.length });
   return (
     <View
       accessible

@@ -33,7 +33,7 @@ export function LogoCard() {
     const result = await photos.pick("gallery", 1);
     setIsPermissionDenied(result.status === "permission_denied");
     const image = result.status === "picked" ? result.images[0] : undefined;
-    if (image) upload.mutate(image, { onSuccess: () => showSuccess(t("organisation.saved")) });
+    if (image) upload.mutate(image, { onSuccess: () => showSuccess(t("common.saved")) });
   }
 
   return (

@@ -64,7 +64,7 @@ export function DaySheet({ cell, onOpen, onMove, onClose }: DaySheetProps) {
         </Card>
       ))}
       {reports.length < totalCount && (
-        <Button label={t("plan.showMore")} variant="plain" isCompact onPress={loadNext} />
+        <Button label={t("common.showMore")} variant="plain" isCompact onPress={loadNext} />
       )}
       {isAdding && (
         <QueueSheet

@@ -32,7 +32,7 @@ export function ProjectCard({ project, onPress }: { project: Project; onPress: (
         </View>
         <Text variant="detail" tone="textSecondary" style={styles.counts}>
           {countProjectReports(project) === 0
-            ? t("projects.noReports")
+            ? t("reports.emptyTitle")
             : t("projects.openCount", { count: openCount })}
           {project.overdueCount > 0 && (
             <>

@@ -37,7 +37,7 @@ export function StatusCountsCard({ project, onOpen }: StatusCountsCardProps) {
   if (countProjectReports(project) === 0) {
     return (
       <Card title={t("projects.detail.reports")}>
-        <Text tone="textSecondary">{t("projects.noReports")}</Text>
+        <Text tone="textSecondary">{t("reports.emptyTitle")}</Text>
       </Card>
     );
   }
@@ -51,7 +51,7 @@ export function StatusCountsCard({ project, onOpen }: StatusCountsCardProps) {
       filter: { projectIds, statuses: [status] },
     })),
     {
-      label: t("projects.detail.overdue"),
+      label: t("reports.filter.overdue"),
       count: project.overdueCount,
       icon: "alarm-outline",
       tint: "red",

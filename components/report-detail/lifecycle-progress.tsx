@@ -21,7 +21,7 @@ export function LifecycleProgress({ report }: { report: Report }) {
   const latest = getHistory(report).at(-1);
 
   const captions = [
-    !isRejected && t("detail.step", { number: stepNumber, total: LIFECYCLE_STEPS.length }),
+    !isRejected && t("common.step", { number: stepNumber, total: LIFECYCLE_STEPS.length }),
     latest &&
       `${t(`detail.history.${latest.action}`, { name: getMemberName(latest.byUserId) })}, ${formatDay(latest.at)}`,
   ];

@@ -76,7 +76,7 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
           {canRemovePhoto(user, photo) && (
             <GalleryButton
               icon="trash-outline"
-              label={t("detail.photos.remove")}
+              label={t("editor.photos.remove")}
               onPress={() => setIsRemoving(true)}
             />
           )}

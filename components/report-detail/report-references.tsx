@@ -29,7 +29,7 @@ export function ReportReferences({ report: { projectId, reference } }: { report:
           icon="pricetag-outline"
           tint="slate"
           title={reference}
-          description={t("detail.reference")}
+          description={t("common.field.reference")}
         />
       )}
     </ListGroup>

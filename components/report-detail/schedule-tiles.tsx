@@ -36,7 +36,7 @@ export function ScheduleTiles({ report }: { report: Report }) {
   function saveFields(fields: Partial<ReportFields>): void {
     edit.mutate(
       { fields },
-      { onSuccess: () => showSuccess(t("detail.saved")), onError: showError },
+      { onSuccess: () => showSuccess(t("common.saved")), onError: showError },
     );
   }
 

@@ -14,6 +14,9 @@ export const common = {
   clearFilters: "Clear filters",
   noOptions: "Nothing to choose from.",
   searchForMore: "Search to see more.",
+  step: "Step %{number} of %{total}",
+  saved: "Saved",
+  showMore: "Show more",
   offlineTitle: "You are offline",
   loadFailed: "This could not be loaded",
   offlineSince: "Offline · last updated %{time}",
@@ -44,6 +47,7 @@ export const common = {
     location: "Location",
     assigneeId: "Assignee",
     dueDate: "Due date",
+    reference: "Reference",
   },
   validation: {
     nameRequired: "Enter a name.",

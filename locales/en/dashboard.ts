@@ -1,8 +1,6 @@
 export const dashboard = {
   empty: {
-    title: "No reports yet",
     description: "Figures, charts and activity appear here with the first report.",
-    create: "Create report",
     import: "Import from a spreadsheet",
   },
   task: {

@@ -1,10 +1,7 @@
 export const detail = {
   title: "Report",
   edit: "Edit report",
-  saved: "Saved",
-  step: "Step %{number} of %{total}",
   overdue: "%{date} · overdue",
-  reference: "Reference",
   waitingToSync: "Waiting to sync · saved on this phone",
   notFound: {
     title: "Report not found",
@@ -97,7 +94,6 @@ export const detail = {
     added: { one: "Photo added", other: "%{count} photos added" },
     count: "This report has %{total} of at most %{max} photos.",
     full: "This report has the maximum of %{max} photos. One must be removed to add another.",
-    remove: "Remove photo",
     removeTitle: "Remove this photo?",
     removeDescription: "It is deleted for everyone and cannot be brought back.",
     removeConfirm: "Remove",

@@ -46,8 +46,5 @@ export const exportText = {
     completedIn: "%{period}, by date completed",
     issued: "Issued",
     total: "Total",
-    reference: "Reference",
-    before: "Before",
-    after: "After",
   },
 };

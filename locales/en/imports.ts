@@ -1,6 +1,5 @@
 export const imports = {
   step: { file: "File", columns: "Columns", values: "Values", preview: "Preview" },
-  stepPosition: "Step %{number} of %{total}",
   next: "Next",
   offline: "You are offline. Importing needs a connection.",
   malformedRow: "Row %{number} has a stray quotation mark. Correct it and choose the file again.",
@@ -90,7 +89,6 @@ export const imports = {
     map: "Map of the rows in the file",
     sample: "The map shows a sample of %{sampleSize} rows, including the outermost.",
     examples: "Examples",
-    showMore: "Show more",
     confirm: { one: "Import 1 report", other: "Import %{formattedCount} reports" },
   },
   result: {

@@ -9,7 +9,6 @@ export const map = {
   emptyCreate: "No reports yet. Create the first one.",
   noMatch: "No reports match. Clear the filters.",
   loading: "Downloading reports…",
-  filters: "Filters",
   activeFilters: "Filters · %{count}",
   team: {
     count: "%{count} in the field",

@@ -1,5 +1,4 @@
 export const organisation = {
-  saved: "Saved",
   offline: "You are offline. Changing these settings needs a connection.",
   name: "Name",
   rename: "Change name",

@@ -22,7 +22,6 @@ export const plan = {
   addReport: "Add a report",
   open: "Open",
   openReport: "Open %{title}",
-  showMore: "Show more",
   move: "Move",
   moveReport: "Move %{title}",
   dayEmpty: "Nothing is planned on this day.",

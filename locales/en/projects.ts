@@ -7,7 +7,6 @@ export const projects = {
   until: "until %{date}",
   openCount: "%{formattedCount} open",
   overdueCount: "%{formattedCount} overdue",
-  noReports: "No reports yet",
   empty: {
     title: "No projects yet",
     description: "A project groups the reports of one job or contract, and shows its progress.",
@@ -24,8 +23,6 @@ export const projects = {
     finished: "%{finished} of %{total} done",
     reports: "Reports",
     allReports: "Show all",
-    overdue: "Overdue",
-    newReport: "New report",
     map: "Map",
     openMap: "Open map",
   },

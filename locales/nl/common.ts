@@ -16,6 +16,9 @@ export const common: typeof source = {
   clearFilters: "Filters wissen",
   noOptions: "Niets om uit te kiezen.",
   searchForMore: "Zoek om meer te zien.",
+  step: "Stap %{number} van %{total}",
+  saved: "Opgeslagen",
+  showMore: "Toon meer",
   offlineTitle: "Je bent offline",
   loadFailed: "Laden is niet gelukt",
   offlineSince: "Offline · bijgewerkt %{time}",
@@ -46,6 +49,7 @@ export const common: typeof source = {
     location: "Locatie",
     assigneeId: "Toegewezen aan",
     dueDate: "Einddatum",
+    reference: "Kenmerk",
   },
   validation: {
     nameRequired: "Vul een naam in.",

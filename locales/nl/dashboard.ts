@@ -2,9 +2,7 @@ import type { dashboard as source } from "@/locales/en/dashboard";
 
 export const dashboard: typeof source = {
   empty: {
-    title: "Nog geen meldingen",
     description: "Vanaf de eerste melding zie je hier cijfers, grafieken en activiteit.",
-    create: "Melding maken",
     import: "Importeren uit een spreadsheet",
   },
   task: {

@@ -3,10 +3,7 @@ import type { detail as source } from "@/locales/en/detail";
 export const detail: typeof source = {
   title: "Melding",
   edit: "Melding bewerken",
-  saved: "Opgeslagen",
-  step: "Stap %{number} van %{total}",
   overdue: "%{date} · te laat",
-  reference: "Kenmerk",
   waitingToSync: "Wacht op verzending · bewaard op deze telefoon",
   notFound: {
     title: "Melding niet gevonden",
@@ -101,7 +98,6 @@ export const detail: typeof source = {
     added: { one: "Foto toegevoegd", other: "%{count} foto's toegevoegd" },
     count: "Deze melding heeft %{total} van maximaal %{max} foto's.",
     full: "Deze melding heeft het maximum van %{max} foto's. Er moet er eerst een worden verwijderd.",
-    remove: "Foto verwijderen",
     removeTitle: "Deze foto verwijderen?",
     removeDescription: "De foto verdwijnt voor iedereen en is niet terug te halen.",
     removeConfirm: "Verwijderen",

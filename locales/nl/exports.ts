@@ -50,8 +50,5 @@ export const exportText: typeof source = {
     completedIn: "%{period}, op gereeddatum",
     issued: "Opgemaakt",
     total: "Totaal",
-    reference: "Kenmerk",
-    before: "Voor",
-    after: "Na",
   },
 };

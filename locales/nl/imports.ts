@@ -2,7 +2,6 @@ import type { imports as source } from "@/locales/en/imports";
 
 export const imports: typeof source = {
   step: { file: "Bestand", columns: "Kolommen", values: "Waarden", preview: "Controle" },
-  stepPosition: "Stap %{number} van %{total}",
   next: "Volgende",
   offline: "Je bent offline. Voor importeren is verbinding nodig.",
   malformedRow:
@@ -94,7 +93,6 @@ export const imports: typeof source = {
     map: "Kaart van de rijen in het bestand",
     sample: "De kaart toont een steekproef van %{sampleSize} rijen, met de buitenste erbij.",
     examples: "Voorbeelden",
-    showMore: "Toon meer",
     confirm: { one: "Importeer 1 melding", other: "Importeer %{formattedCount} meldingen" },
   },
   result: {

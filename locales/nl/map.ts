@@ -11,7 +11,6 @@ export const map: typeof source = {
   emptyCreate: "Nog geen meldingen. Maak de eerste.",
   noMatch: "Geen meldingen gevonden. Wis de filters.",
   loading: "Meldingen downloaden…",
-  filters: "Filters",
   activeFilters: "Filters · %{count}",
   team: {
     count: "%{count} buiten",

@@ -1,7 +1,6 @@
 import type { organisation as source } from "@/locales/en/organisation";
 
 export const organisation: typeof source = {
-  saved: "Opgeslagen",
   offline: "Je bent offline. Om deze instellingen te wijzigen heb je verbinding nodig.",
   name: "Naam",
   rename: "Naam wijzigen",

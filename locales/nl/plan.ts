@@ -24,7 +24,6 @@ export const plan: typeof source = {
   addReport: "Melding toevoegen",
   open: "Openen",
   openReport: "%{title} openen",
-  showMore: "Toon meer",
   move: "Verplaatsen",
   moveReport: "%{title} verplaatsen",
   dayEmpty: "Op deze dag staat niets gepland.",

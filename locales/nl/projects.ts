@@ -9,7 +9,6 @@ export const projects: typeof source = {
   until: "tot %{date}",
   openCount: "%{formattedCount} open",
   overdueCount: "%{formattedCount} te laat",
-  noReports: "Nog geen meldingen",
   empty: {
     title: "Nog geen projecten",
     description: "Een project bundelt de meldingen van één werk of bestek en toont de voortgang.",
@@ -26,8 +25,6 @@ export const projects: typeof source = {
     finished: "%{finished} van %{total} gereed",
     reports: "Meldingen",
     allReports: "Toon alle",
-    overdue: "Te laat",
-    newReport: "Nieuwe melding",
     map: "Kaart",
     openMap: "Kaart openen",
   },
