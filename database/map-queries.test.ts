@@ -23,7 +23,7 @@ async function readViewport(reports: Reports, bounds: Bounds, filter: ReportFilt
   return database.read((connection) => selectViewportReports(connection, CONTEXT, filter, bounds));
 }
 
-function buildCrowd(reportCount: number, report: Partial<ReportDocument> = {}): Reports {
+function buildReports(reportCount: number, report: Partial<ReportDocument> = {}): Reports {
   return Array.from({ length: reportCount }, (_, index) => ({
     lat: 52.01 + (index % 25) * 0.007,
     lng: 5.01 + (index % 31) * 0.009,
@@ -46,7 +46,7 @@ test("a viewport has a marker for each matching report inside it", async () => {
 test.each([2, MAX_MARKER_COUNT + 2])(
   "a viewport across the antimeridian counts %i reports on both sides",
   async (reportCount) => {
-    const reports = [179.9, -179.9].flatMap((lng) => buildCrowd(reportCount / 2, { lng }));
+    const reports = [179.9, -179.9].flatMap((lng) => buildReports(reportCount / 2, { lng }));
     const bounds = getRegionBounds({ lat: 52, lng: 180, latDelta: 1, lngDelta: 1 });
 
     expect((await readViewport([...reports, { lng: 0 }], bounds)).totalCount).toBe(reportCount);
@@ -54,7 +54,7 @@ test.each([2, MAX_MARKER_COUNT + 2])(
 );
 
 test("above the marker limit, cells count every matching report", async () => {
-  const reports = [...buildCrowd(MAX_MARKER_COUNT + 1), { status: "closed" as const }];
+  const reports = [...buildReports(MAX_MARKER_COUNT + 1), { status: "closed" as const }];
 
   const { markers, cells } = await readViewport(reports, UTRECHT, { statuses: ["new"] });
 
@@ -65,7 +65,7 @@ test("above the marker limit, cells count every matching report", async () => {
 test("a cell has the highest priority of its reports", async () => {
   const position = { lat: 52.1, lng: 5.1 };
   const reports: Reports = [
-    ...buildCrowd(MAX_MARKER_COUNT, position),
+    ...buildReports(MAX_MARKER_COUNT, position),
     { ...position, priority: "high" },
   ];
 

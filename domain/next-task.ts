@@ -5,10 +5,13 @@ import type { Role, Schemas } from "@/domain/types";
 export type NextTaskKind = "triage" | "overdue" | "verify" | "plan";
 export type NextTask = { kind: NextTaskKind; reportCount: number; filter: ReportFilter };
 
-type DashboardFigures = Pick<Schemas["DashboardResponse"], "backlog" | "counters">;
+type DashboardStatistics = Pick<Schemas["DashboardResponse"], "backlog" | "counters">;
 
 /** Returns the most pressing work that `role` can act on, or null when nothing waits. */
-export function getNextTask(role: Role, { backlog, counters }: DashboardFigures): NextTask | null {
+export function getNextTask(
+  role: Role,
+  { backlog, counters }: DashboardStatistics,
+): NextTask | null {
   const overdue: NextTask = {
     kind: "overdue",
     reportCount: counters.overdueCount,

@@ -1,6 +1,6 @@
 import {
   EMPTY_REPORT_FORM,
-  getMergeObstacle,
+  getMergeError,
   hasUserInput,
   type ReportFormValues,
   toChangedFields,
@@ -57,16 +57,16 @@ test("the server's coordinate fields map to the location, and unknown ones to no
   expect(toFormFieldNames(["lng", "dueDate", "clientId"])).toEqual(["location", "dueDate"]);
 });
 
-describe("getMergeObstacle", () => {
+describe("getMergeError", () => {
   test("allows a tenth photo", () => {
-    expect(getMergeObstacle({ ...FORM, addedPhotos: [PHOTO] }, 9)).toBeNull();
+    expect(getMergeError({ ...FORM, addedPhotos: [PHOTO] }, 9)).toBeNull();
   });
 
   test("refuses an eleventh photo", () => {
-    expect(getMergeObstacle({ ...FORM, addedPhotos: [PHOTO] }, 10)).toBe("tooManyPhotos");
+    expect(getMergeError({ ...FORM, addedPhotos: [PHOTO] }, 10)).toBe("tooManyPhotos");
   });
 
   test("refuses text that exceeds a comment", () => {
-    expect(getMergeObstacle({ ...FORM, description: "a".repeat(2000) }, 0)).toBe("textTooLong");
+    expect(getMergeError({ ...FORM, description: "a".repeat(2000) }, 0)).toBe("textTooLong");
   });
 });

@@ -86,7 +86,7 @@ export function toCommentBody({ title, description }: ReportFormValues): string 
 }
 
 /** Why the form's content does not fit on a report that has `photoCount` photos, if it does not. */
-export function getMergeObstacle(
+export function getMergeError(
   values: ReportFormValues,
   photoCount: number,
 ): "tooManyPhotos" | "textTooLong" | null {

@@ -22,12 +22,15 @@ export type ViewportReports = { markers: ReportMarker[]; cells: ReportCell[]; to
 export type NearbyReport = ReportSummary & { distanceM: number };
 
 /** Markers this close overlap at every zoom level. */
-const SAME_SPOT_RADIUS_M = 5;
+const OVERLAP_RADIUS_M = 5;
 
-/** Returns the markers that overlap at `spot`, in a stable order. */
-export function listMarkersAtSpot(markers: ReportMarker[], spot: Coordinates): ReportMarker[] {
+/** Returns the markers that overlap at `position`, in a stable order. */
+export function listOverlappingMarkers(
+  markers: ReportMarker[],
+  position: Coordinates,
+): ReportMarker[] {
   const nearbyMarkers = markers.filter(
-    (marker) => getDistanceM(marker, spot) <= SAME_SPOT_RADIUS_M,
+    (marker) => getDistanceM(marker, position) <= OVERLAP_RADIUS_M,
   );
   return sortBy(nearbyMarkers, ["number", "clientId"]);
 }

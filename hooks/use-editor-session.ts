@@ -5,7 +5,7 @@ import { hasUserInput, type ReportDraft, type ReportFormValues } from "@/domain/
 import { useDraft } from "@/hooks/use-draft";
 import type { ReportForm } from "@/hooks/use-report-form";
 
-export type DraftState = "empty" | "kept" | "failed";
+export type DraftState = "empty" | "stored" | "failed";
 
 export type EditorSession = {
   draftState: DraftState;
@@ -25,7 +25,7 @@ export function useEditorSession(
   const navigation = useNavigation();
   const draftStorage = useDraft<ReportDraft>(draftKey);
   const [draftState, setDraftState] = useState<DraftState>(
-    hasUserInput(openedDraft) ? "kept" : "empty",
+    hasUserInput(openedDraft) ? "stored" : "empty",
   );
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -37,7 +37,7 @@ export function useEditorSession(
     const draft = { initialValues: openedDraft.initialValues, values };
     if (hasUserInput(draft)) {
       draftStorage.save(draft).then(
-        () => setDraftState("kept"),
+        () => setDraftState("stored"),
         () => setDraftState("failed"),
       );
     } else {

@@ -30,7 +30,7 @@ export function CreateOrganisationScreen() {
     },
   });
   const country = useController({ control, name: "country" });
-  const submit = handleSubmit((organisation) => creation.mutate(organisation));
+  const submitForm = handleSubmit((organisation) => creation.mutate(organisation));
 
   const title = t("auth.organisation.create");
   const isFirstScreen = useNavigationState((state) => state.index === 0);
@@ -40,7 +40,7 @@ export function CreateOrganisationScreen() {
       footer={
         <>
           <ErrorBanner error={creation.error} />
-          <Button label={title} isLoading={creation.isPending} onPress={submit} />
+          <Button label={title} isLoading={creation.isPending} onPress={submitForm} />
         </>
       }
     >
@@ -63,7 +63,7 @@ export function CreateOrganisationScreen() {
         name="displayName"
         label={t("auth.displayName")}
         hint={t("auth.displayNameHint")}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"

@@ -33,14 +33,14 @@ export function InvitationForm({ header, token, preview, onAccepted }: Invitatio
     defaultValues: { displayName: "" },
   });
   const { organisationName, inviterName, email, role } = preview;
-  const submit = handleSubmit(({ displayName }) => {
+  const submitForm = handleSubmit(({ displayName }) => {
     if (!acceptance.isPending) acceptance.mutate(displayName, { onSuccess: onAccepted });
   });
 
   const footer = (
     <>
       <ErrorBanner error={acceptance.error} />
-      <Button label={t("team.join.accept")} isLoading={acceptance.isPending} onPress={submit} />
+      <Button label={t("team.join.accept")} isLoading={acceptance.isPending} onPress={submitForm} />
     </>
   );
   return (
@@ -69,7 +69,7 @@ export function InvitationForm({ header, token, preview, onAccepted }: Invitatio
         name="displayName"
         label={t("auth.displayName")}
         hint={t("auth.displayNameHint")}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         icon="person-outline"
         autoCapitalize="words"
         autoComplete="name"

@@ -4,7 +4,7 @@ import { InboxScreen } from "@/app/inbox/inbox-screen";
 import { ExportsScreen } from "@/app/exports/exports-screen";
 import { ImportScreen } from "@/app/imports/import-screen";
 import type { MemberRoutes } from "@/app/navigation/routes";
-import { useStackOptions } from "@/app/navigation/stack-options";
+import { useStackOptions } from "@/app/navigation/use-stack-options";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { useRoleChangeNotice } from "@/app/navigation/use-role-change-notice";
 import { WeekPlanScreen } from "@/app/plan/week-plan-screen";

@@ -34,7 +34,7 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
     setError("email", { message }, { shouldFocus: true });
   }
 
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     creation.mutate(values, {
       onSuccess: (invitation) => {
         showSuccess(t("team.invite.sent", { email: invitation.email }));
@@ -59,7 +59,7 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
             label={t("team.invite.send")}
             icon="paper-plane-outline"
             isLoading={creation.isPending}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

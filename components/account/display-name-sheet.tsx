@@ -29,13 +29,13 @@ export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameShee
     resolver: zodResolver(z.object({ displayName: createNameSchema(t) })),
     defaultValues: { displayName: initialName },
   });
-  const submit = handleSubmit(({ displayName }) => props.onSubmit(displayName));
+  const submitForm = handleSubmit(({ displayName }) => props.onSubmit(displayName));
 
   return (
     <Sheet
       title={props.title}
       onClose={props.onClose}
-      footer={<Button label={props.submitLabel} isLoading={props.isSaving} onPress={submit} />}
+      footer={<Button label={props.submitLabel} isLoading={props.isSaving} onPress={submitForm} />}
     >
       <ErrorBanner error={props.saveError} />
       <FormTextField
@@ -43,7 +43,7 @@ export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameShee
         name="displayName"
         label={t("auth.displayName")}
         hint={t("auth.displayNameHint")}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         icon="person-outline"
         autoFocus
         autoCapitalize="words"

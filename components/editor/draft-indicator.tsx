@@ -6,7 +6,7 @@ import type { DraftState } from "@/hooks/use-editor-session";
 import { useTranslation } from "@/hooks/use-translation";
 
 const APPEARANCE = {
-  kept: { icon: "checkmark", tone: "textSecondary", label: "editor.draftKept" },
+  stored: { icon: "checkmark", tone: "textSecondary", label: "editor.draftKept" },
   failed: { icon: "alert-circle-outline", tone: "error", label: "editor.draftNotKept" },
 } as const;
 

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/layout";
-import { getMergeObstacle, type ReportFormValues, toCommentBody } from "@/domain/report-form";
+import { getMergeError, type ReportFormValues, toCommentBody } from "@/domain/report-form";
 import type { NearbyReport } from "@/domain/report-map";
 import { useReport } from "@/hooks/use-report";
 import { useTranslation } from "@/hooks/use-translation";
@@ -20,15 +20,15 @@ type DuplicateCardProps = {
 export function DuplicateCard({ duplicate, values, onView, onAdd }: DuplicateCardProps) {
   const t = useTranslation();
   const { report } = useReport(duplicate.clientId);
-  const obstacle = report && getMergeObstacle(values, report.photos.length);
+  const mergeError = report && getMergeError(values, report.photos.length);
   const hasContent = values.addedPhotos.length > 0 || toCommentBody(values) !== "";
 
   return (
     <Card>
       <ReportSummaryView report={duplicate} origin={values.location} />
-      {obstacle && (
+      {mergeError && (
         <Text variant="detail" tone="warning">
-          {t(`editor.duplicates.${obstacle}`)}
+          {t(`editor.duplicates.${mergeError}`)}
         </Text>
       )}
       <View style={styles.actions}>
@@ -43,7 +43,7 @@ export function DuplicateCard({ duplicate, values, onView, onAdd }: DuplicateCar
           <Button
             label={t("editor.duplicates.add")}
             isCompact
-            isDisabled={!report || obstacle !== null}
+            isDisabled={!report || mergeError !== null}
             onPress={onAdd}
             style={styles.action}
           />

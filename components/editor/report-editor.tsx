@@ -59,7 +59,7 @@ export function ReportEditor({ report, draft }: ReportEditorProps) {
     scrollToFirstError(errors);
   }
 
-  const submit = form.handleSubmit(
+  const submitForm = form.handleSubmit(
     (values) => session.finish(() => saveReport(values)),
     showErrors,
   );
@@ -83,7 +83,7 @@ export function ReportEditor({ report, draft }: ReportEditorProps) {
             label={t(report ? editLabel : "editor.saveNew")}
             isLoading={isSubmitting}
             isDisabled={isPickingPhoto || !isEditable}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       }

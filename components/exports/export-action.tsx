@@ -29,11 +29,11 @@ export function ExportAction({ countQuery, transfer, onExport }: ExportActionPro
   }
   if (!isOnline) return <Banner icon="cloud-offline-outline" message={t("exports.offline")} />;
   if (countQuery.isError) {
-    const retry = () => void countQuery.refetch();
+    const retryQuery = () => void countQuery.refetch();
     return (
       <>
         <ErrorBanner error={countQuery.error} />
-        <Button label={t("common.retry")} isLoading={countQuery.isFetching} onPress={retry} />
+        <Button label={t("common.retry")} isLoading={countQuery.isFetching} onPress={retryQuery} />
       </>
     );
   }

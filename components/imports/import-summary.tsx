@@ -18,7 +18,7 @@ type ImportSummaryProps = {
 export function ImportSummary({ phase, preview, children, ...counts }: ImportSummaryProps) {
   const t = useTranslation();
   const refusedCount = preview.refusedRows.length;
-  const facts = [
+  const details = [
     t("imports.summary.rows", { count: preview.rowCount }),
     counts.existingCount > 0 && t("imports.summary.existing", { count: counts.existingCount }),
     refusedCount > 0 && t("imports.summary.refused", { count: refusedCount }),
@@ -32,7 +32,7 @@ export function ImportSummary({ phase, preview, children, ...counts }: ImportSum
             ? t("imports.summary.nothingNew")
             : t(`imports.${phase}.title`, { count: counts.newCount })
         }
-        description={facts.filter(Boolean).join("\n")}
+        description={details.filter(Boolean).join("\n")}
       />
       {children}
       <RowNotices

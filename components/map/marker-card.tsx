@@ -13,18 +13,18 @@ import { useTranslation } from "@/hooks/use-translation";
 
 type MarkerCardProps = {
   /** The selected marker and those hidden behind it, which the card steps through. */
-  markersAtSpot: ReportMarker[];
+  overlappingMarkers: ReportMarker[];
   selectedIndex: number;
   onSelect: (clientId: string) => void;
 };
 
-export function MarkerCard({ markersAtSpot, selectedIndex, onSelect }: MarkerCardProps) {
+export function MarkerCard({ overlappingMarkers, selectedIndex, onSelect }: MarkerCardProps) {
   const t = useTranslation();
   const navigation = useNavigation();
   const openDirections = useDirections();
   const ownLocation = useKnownLocation();
-  const { report } = useReport(markersAtSpot[selectedIndex]?.clientId ?? null);
-  const nextMarker = markersAtSpot[(selectedIndex + 1) % markersAtSpot.length];
+  const { report } = useReport(overlappingMarkers[selectedIndex]?.clientId ?? null);
+  const nextMarker = overlappingMarkers[(selectedIndex + 1) % overlappingMarkers.length];
   if (!report) return null;
 
   return (
@@ -49,9 +49,12 @@ export function MarkerCard({ markersAtSpot, selectedIndex, onSelect }: MarkerCar
           style={styles.button}
         />
       </View>
-      {nextMarker && markersAtSpot.length > 1 && (
+      {nextMarker && overlappingMarkers.length > 1 && (
         <Button
-          label={t("map.nextAtSpot", { position: selectedIndex + 1, total: markersAtSpot.length })}
+          label={t("map.nextAtSpot", {
+            position: selectedIndex + 1,
+            total: overlappingMarkers.length,
+          })}
           icon="layers-outline"
           variant="plain"
           isCompact

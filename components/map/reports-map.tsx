@@ -16,7 +16,7 @@ import {
   scaleRegion,
 } from "@/domain/map-region";
 import type { ReportFilter } from "@/domain/report-filter";
-import { listMarkersAtSpot, type ReportMarker } from "@/domain/report-map";
+import { listOverlappingMarkers, type ReportMarker } from "@/domain/report-map";
 import type { Coordinates } from "@/domain/types";
 import { useCurrentMember } from "@/hooks/use-current-member";
 import { useDevice } from "@/hooks/use-device";
@@ -78,15 +78,19 @@ function MountedMap({
     extent ? getRegionOfBounds(extent) : getOrganisationRegion(organisation),
   );
   const [region, setRegion] = useState(initialRegion);
-  const [selection, setSelection] = useState<{ clientId: string; spot: Coordinates } | null>(null);
+  const [selection, setSelection] = useState<{ clientId: string; position: Coordinates } | null>(
+    null,
+  );
 
   const reports = useViewportReports(
     filter,
     getRegionBounds(scaleRegion(region, LOADED_AREA_FACTOR)),
   ).data;
-  const markersAtSpot =
-    selection && reports ? listMarkersAtSpot(reports.markers, selection.spot) : [];
-  const selectedIndex = markersAtSpot.findIndex(({ clientId }) => clientId === selection?.clientId);
+  const overlappingMarkers =
+    selection && reports ? listOverlappingMarkers(reports.markers, selection.position) : [];
+  const selectedIndex = overlappingMarkers.findIndex(
+    ({ clientId }) => clientId === selection?.clientId,
+  );
 
   const animateToRegion = (target: MapRegion) => mapRef.current?.animateToRegion(target);
   const showAllReports = () => extent && animateToRegion(getRegionOfBounds(extent));
@@ -102,7 +106,7 @@ function MountedMap({
   }, [extent, projectsKey, isInteractive]);
 
   function selectMarker({ clientId, lat, lng }: ReportMarker): void {
-    setSelection({ clientId, spot: { lat, lng } });
+    setSelection({ clientId, position: { lat, lng } });
     const couldBeBehindCard = lat < region.lat;
     if (couldBeBehindCard) animateToRegion({ ...region, lat, lng });
   }
@@ -139,7 +143,7 @@ function MountedMap({
           </View>
           {selection && selectedIndex >= 0 && (
             <MarkerCard
-              markersAtSpot={markersAtSpot}
+              overlappingMarkers={overlappingMarkers}
               selectedIndex={selectedIndex}
               onSelect={(clientId) => setSelection({ ...selection, clientId })}
             />

@@ -31,7 +31,7 @@ export function NoteSheet({ reportClientId, action, transition, ...props }: Note
   const textError = getTextError(t, text, RULES.limits.noteMaxLength);
   const isNoteMissing = transition.requiresNote && text.trim() === "";
 
-  function submit(): void {
+  function submitForm(): void {
     setWasSubmitted(true);
     if (textError || isNoteMissing) return;
     edit.mutate({ transitions: [{ ...transition, note: text }] }, { onSuccess: props.onSaved });
@@ -47,7 +47,7 @@ export function NoteSheet({ reportClientId, action, transition, ...props }: Note
           label={t(`detail.sheet.${action}.confirm`)}
           variant={action === "reject" ? "destructive" : "primary"}
           isLoading={edit.isPending || props.isBusy}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FactTile } from "@/components/report-detail/fact-tile";
+import { ValueTile } from "@/components/report-detail/value-tile";
 import { useReportOptions } from "@/components/reports/use-report-options";
 import { DateSheet } from "@/components/ui/date-sheet";
 import { OptionSheet } from "@/components/ui/option-sheet";
@@ -48,12 +48,12 @@ export function ScheduleTiles({ report }: { report: Report }) {
 
   return (
     <View style={styles.row}>
-      <FactTile
+      <ValueTile
         label={t("common.field.assigneeId")}
         value={getAssigneeName(assigneeId)}
         onPress={canSchedule ? () => setOpenSheet("assignee") : undefined}
       />
-      <FactTile
+      <ValueTile
         label={t("common.field.dueDate")}
         value={formatDueDate()}
         tone={isOverdue(report, today) ? "error" : "text"}

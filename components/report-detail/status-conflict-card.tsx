@@ -21,7 +21,7 @@ export function StatusConflictCard({ item }: { item: OutboxItemOf<"status"> }) {
   const { showError } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const { to, note } = item.payload;
-  const resolve = useMutation({
+  const resolution = useMutation({
     mutationFn: async (comment: string | null) => {
       if (comment) await editReport(item.reportClientId, { comment });
       await discardItems([item]);
@@ -46,7 +46,7 @@ export function StatusConflictCard({ item }: { item: OutboxItemOf<"status"> }) {
           label={t(note ? "common.discard" : "detail.conflict.dismiss")}
           variant={note ? "secondaryDestructive" : "secondary"}
           isCompact
-          onPress={() => (note ? setIsConfirming(true) : resolve.mutate(null))}
+          onPress={() => (note ? setIsConfirming(true) : resolution.mutate(null))}
           style={styles.button}
         />
         {note && (
@@ -54,8 +54,8 @@ export function StatusConflictCard({ item }: { item: OutboxItemOf<"status"> }) {
             label={t("detail.conflict.postNote")}
             variant="secondary"
             isCompact
-            isDisabled={resolve.isPending}
-            onPress={() => resolve.mutate(note)}
+            isDisabled={resolution.isPending}
+            onPress={() => resolution.mutate(note)}
             style={styles.button}
           />
         )}
@@ -65,7 +65,7 @@ export function StatusConflictCard({ item }: { item: OutboxItemOf<"status"> }) {
           title={t("sync.discardTitle")}
           description={t("sync.discardDescription")}
           confirmLabel={t("common.discard")}
-          onConfirm={() => resolve.mutate(null)}
+          onConfirm={() => resolution.mutate(null)}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,4 +1,4 @@
-import type { FilterDimension } from "@/components/report-filters/filter-dimensions";
+import type { FilterDimension } from "@/components/report-filters/use-filter-dimensions";
 import { MultiOptionSheet } from "@/components/ui/option-sheet";
 
 type DimensionSheetProps = { dimension: FilterDimension; onClose: () => void };

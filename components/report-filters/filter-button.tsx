@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { FilterProps } from "@/components/report-filters/filter-dimensions";
+import type { FilterProps } from "@/components/report-filters/use-filter-dimensions";
 import { FilterSheet } from "@/components/report-filters/filter-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { countActiveCriteria } from "@/domain/report-filter";

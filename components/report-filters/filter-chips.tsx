@@ -7,7 +7,7 @@ import {
   type FilterProps,
   getSelectedLabels,
   useFilterDimensions,
-} from "@/components/report-filters/filter-dimensions";
+} from "@/components/report-filters/use-filter-dimensions";
 import { Chip, ChipRow } from "@/components/ui/chip";
 import { toggleValue } from "@/domain/toggle-value";
 import { useCurrentMember, usePermission } from "@/hooks/use-current-member";

@@ -8,7 +8,7 @@ import {
   type FilterProps,
   getSelectedLabels,
   useFilterDimensions,
-} from "@/components/report-filters/filter-dimensions";
+} from "@/components/report-filters/use-filter-dimensions";
 import { Button } from "@/components/ui/button";
 import { Chip, ChipGroup } from "@/components/ui/chip";
 import { PickerField } from "@/components/ui/picker-field";

@@ -22,7 +22,7 @@ export function NextJobCard() {
   const report = useNextJob();
   if (!report) return null;
 
-  const facts = [
+  const details = [
     formatReportNumber(t, report.number),
     t(`common.priority.${report.priority}`),
     getDueLabel(report)?.text,
@@ -33,7 +33,7 @@ export function NextJobCard() {
     <HeroCard
       overline={t(`reports.agenda.${report.status === "in_progress" ? "currentJob" : "nextJob"}`)}
       title={report.title}
-      description={facts.filter(Boolean).join(" · ")}
+      description={details.filter(Boolean).join(" · ")}
     >
       <View style={styles.buttons}>
         <Button

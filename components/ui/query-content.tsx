@@ -16,10 +16,10 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   const t = useTranslation();
   const { formatInstant } = useFormatters();
   const isOnline = useIsOnline();
-  const retry = () => void query.refetch();
+  const retryQuery = () => void query.refetch();
 
   if (query.data === undefined) {
-    return query.isError ? <ErrorState error={query.error} onRetry={retry} /> : <Skeleton />;
+    return query.isError ? <ErrorState error={query.error} onRetry={retryQuery} /> : <Skeleton />;
   }
   const isOffline = !isOnline || hasErrorCode(query.error, "network_unreachable");
   const time = formatInstant(new Date(query.dataUpdatedAt).toISOString());
@@ -29,7 +29,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
         <Banner
           icon={isOffline ? "cloud-offline-outline" : "alert-circle-outline"}
           message={t(isOffline ? "common.offlineSince" : "common.refreshFailed", { time })}
-          onPress={isOnline ? retry : undefined}
+          onPress={isOnline ? retryQuery : undefined}
         />
       )}
       {children(query.data)}

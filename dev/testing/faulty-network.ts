@@ -16,7 +16,7 @@ export type Fault =
 
 export type FaultyNetwork = {
   adapter: AxiosAdapter;
-  /** Decides the fate of each request. Assign to it. */
+  /** Selects the fault for each request. Assign to it. */
   getFault: (request: NetworkRequest) => Fault | undefined;
   /** Runs between the server's answer and its delivery. Assign to it. */
   delayResponse: (request: NetworkRequest) => Promise<void> | void;

@@ -26,7 +26,7 @@ function getOffsetFromCentre(event: MouseEvent): Point {
   return { x: event.clientX - left - width / 2, y: event.clientY - top - height / 2 };
 }
 
-function negate({ x, y }: Point): Point {
+function negatePoint({ x, y }: Point): Point {
   return { x: -x, y: -y };
 }
 
@@ -56,10 +56,10 @@ function MapSurface({ size, region, onMove, clustering, children, ...props }: Ma
   const settledCamera = fitCamera(region, size);
   const moveCamera = (camera: Camera) => onMove(getVisibleRegion(camera, size));
   const drag = useDrag({
-    onDragEnd: (offset) => moveCamera(panCamera(settledCamera, negate(offset))),
+    onDragEnd: (offset) => moveCamera(panCamera(settledCamera, negatePoint(offset))),
     onTap: (event) => props.onPress?.(unproject(settledCamera, getOffsetFromCentre(event))),
   });
-  const camera = panCamera(settledCamera, negate(drag.offset));
+  const camera = panCamera(settledCamera, negatePoint(drag.offset));
 
   const reportRegion = useEffectEvent(() =>
     props.onRegionChange?.(getVisibleRegion(settledCamera, size)),

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/use-theme";
 
-type FactTileProps = {
+type ValueTileProps = {
   label: string;
   value: string;
   tone?: Tone;
@@ -14,7 +14,7 @@ type FactTileProps = {
   onPress?: () => void;
 };
 
-export function FactTile({ label, value, tone, onPress }: FactTileProps) {
+export function ValueTile({ label, value, tone, onPress }: ValueTileProps) {
   const styles = useStyles();
   const content = (
     <>
