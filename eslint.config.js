@@ -21,6 +21,11 @@ const NATIVE_ADAPTERS = {
   group: ["@/device/native/*"],
   message: "Only the entry points import native adapters.",
 };
+const DATA_LAYERS = {
+  group: ["@/store/*", "@/sync/*", "@/database/*"],
+  allowTypeImports: true,
+  message: "Screens and components reach data through hooks/.",
+};
 
 function restrictLayerImports(layer, index) {
   const patterns = [
@@ -31,15 +36,17 @@ function restrictLayerImports(layer, index) {
       message: `${layer}/ is below ${upperLayer}/ and must not import it.`,
     })),
   ];
-  const restrictImports = (directory, directoryPatterns) => ({
-    files: [`${directory}/**`],
+  const restrictImports = (files, ...extraPatterns) => ({
+    files: [files],
     ignores: TEST_FILES,
-    rules: { "no-restricted-imports": ["error", { patterns: directoryPatterns }] },
+    rules: { "no-restricted-imports": ["error", { patterns: [...patterns, ...extraPatterns] }] },
   });
-  return [
-    restrictImports(layer, [...patterns, NATIVE_ADAPTERS]),
-    ...(layer === "device" ? [restrictImports("device/native", patterns)] : []),
-  ];
+  const overridesByLayer = {
+    app: [restrictImports("app/**/*-screen.tsx", NATIVE_ADAPTERS, DATA_LAYERS)],
+    components: [restrictImports("components/**", NATIVE_ADAPTERS, DATA_LAYERS)],
+    device: [restrictImports("device/native/**")],
+  };
+  return [restrictImports(`${layer}/**`, NATIVE_ADAPTERS), ...(overridesByLayer[layer] ?? [])];
 }
 
 module.exports = defineConfig([

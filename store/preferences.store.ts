@@ -6,7 +6,7 @@ import type { Language } from "@/locales/translate";
 export type ThemePreference = "system" | "light" | "dark";
 export type LanguagePreference = "system" | Language;
 
-type Preferences = { theme: ThemePreference; language: LanguagePreference };
+export type Preferences = { theme: ThemePreference; language: LanguagePreference };
 
 /** Choices that belong to the phone and outlast a sign-out. Change them with `setState`. */
 export const usePreferencesStore = create<Preferences>()(() => ({

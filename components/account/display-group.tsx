@@ -3,16 +3,13 @@ import { useState } from "react";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import type { Option } from "@/components/ui/option-list";
 import { OptionSheet } from "@/components/ui/option-sheet";
+import { usePreferences } from "@/hooks/use-preferences";
 import { useTranslation } from "@/hooks/use-translation";
-import {
-  type LanguagePreference,
-  type ThemePreference,
-  usePreferencesStore,
-} from "@/store/preferences.store";
+import type { LanguagePreference, ThemePreference } from "@/store/preferences.store";
 
 export function DisplayGroup() {
   const t = useTranslation();
-  const { theme, language } = usePreferencesStore();
+  const [{ theme, language }, updatePreferences] = usePreferences();
   const [openSheet, setOpenSheet] = useState<"theme" | "language" | null>(null);
 
   const themeOptions: Option<ThemePreference>[] = [
@@ -50,7 +47,7 @@ export function DisplayGroup() {
           title={t("settings.display.theme")}
           options={themeOptions}
           value={theme}
-          onSelect={(value) => usePreferencesStore.setState({ theme: value })}
+          onSelect={(value) => updatePreferences({ theme: value })}
           onClose={() => setOpenSheet(null)}
         />
       )}
@@ -60,7 +57,7 @@ export function DisplayGroup() {
           description={t("settings.display.languageHint")}
           options={languageOptions}
           value={language}
-          onSelect={(value) => usePreferencesStore.setState({ language: value })}
+          onSelect={(value) => updatePreferences({ language: value })}
           onClose={() => setOpenSheet(null)}
         />
       )}
