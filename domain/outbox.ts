@@ -1,4 +1,4 @@
-import type { LocalPhoto, PhotoStage, ReportFields } from "@/domain/report";
+import type { LocalPhoto, PhotoStage, ReportFields } from "@/domain/report-input";
 import type { IsoInstant, ReportStatus } from "@/domain/types";
 
 export type OutboxChange =

@@ -1,4 +1,4 @@
-import type { ReportFields } from "@/domain/report";
+import type { ReportFields } from "@/domain/report-input";
 
 const INDEPENDENT_FIELDS = [
   "title",

@@ -1,5 +1,5 @@
 import type { OutboxChange, OutboxItemOf } from "@/domain/outbox";
-import type { LocalPhoto, PhotoStage, ReportFields } from "@/domain/report";
+import type { LocalPhoto, PhotoStage, ReportFields } from "@/domain/report-input";
 
 export type StatusStep = Omit<OutboxItemOf<"status">["payload"], "note"> & { note?: string | null };
 

@@ -1,7 +1,7 @@
 import difference from "lodash/difference";
 import { z } from "zod";
 
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import type { PinLocation, ReportFormValues, ValidReportForm } from "@/domain/report-form";
 import { countCodePoints, createTextSchema } from "@/domain/text-rules";
 import type { IsoDate } from "@/domain/types";

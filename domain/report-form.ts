@@ -1,6 +1,7 @@
 import isEqual from "lodash/isEqual";
 
-import type { LocalPhoto, Report, ReportFields } from "@/domain/report";
+import type { Report } from "@/domain/report";
+import type { LocalPhoto, ReportFields } from "@/domain/report-input";
 import { getChangedFields } from "@/domain/report-changes";
 import { countCodePoints } from "@/domain/text-rules";
 import type { Category, Coordinates } from "@/domain/types";

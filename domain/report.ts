@@ -1,35 +1,12 @@
 import type { OutboxItem } from "@/domain/outbox";
-import type {
-  Category,
-  Coordinates,
-  IsoDate,
-  IsoInstant,
-  Priority,
-  ReportStatus,
-  Schemas,
-} from "@/domain/types";
+import type { PhotoStage, ReportFields } from "@/domain/report-input";
+import type { IsoInstant, ReportStatus, Schemas } from "@/domain/types";
 
 /** A report as the server stores it. */
 export type ReportDocument = Schemas["ReportDocument"];
-export type PhotoStage = "before" | "after";
 
 /** `pending` lasts until the server has everything of the report; `failed` needs the user. */
 export type SyncState = "synced" | "pending" | "failed";
-
-/** The fields that the editor sets. */
-export type ReportFields = Coordinates & {
-  title: string;
-  description: string;
-  category: Category;
-  projectId: string | null;
-  priority: Priority;
-  accuracyM: number | null;
-  assigneeId: string | null;
-  dueDate: IsoDate | null;
-};
-
-/** An image file on this phone. `path` is relative to the document directory. */
-export type LocalPhoto = { path: string; width: number; height: number };
 
 /** A photo has `id` once it is uploaded, and `localPath` until then. */
 export type PhotoLocation = { id: string | null; localPath: string | null };

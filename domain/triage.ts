@@ -1,6 +1,7 @@
 import pickBy from "lodash/pickBy";
 
-import type { ReportFields, ReportSummary } from "@/domain/report";
+import type { ReportSummary } from "@/domain/report";
+import type { ReportFields } from "@/domain/report-input";
 import { isLocked } from "@/domain/report-access";
 import type { ReportEdit, StatusStep } from "@/domain/report-edit";
 import type { ReportStatus } from "@/domain/types";

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
 import type { ImageFile, PhotoSource } from "@/device/photos";
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { useDevice } from "@/hooks/use-device";
 import { useReportActions } from "@/hooks/use-report-actions";
 import { useToast } from "@/hooks/use-toast";

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { type CropArea, toPixelRectangle } from "@/domain/crop";
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { useDevice } from "@/hooks/use-device";
 import { useReportActions } from "@/hooks/use-report-actions";
 

@@ -1,5 +1,5 @@
 import type { ImageFile } from "@/device/photos";
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { useMemberSession } from "@/hooks/use-member-session";
 import type { OutboxCommands } from "@/sync/outbox-commands";
 

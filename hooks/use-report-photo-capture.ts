@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
 import type { PhotoSource } from "@/device/photos";
-import type { PhotoStage, Report } from "@/domain/report";
+import type { Report } from "@/domain/report";
+import type { PhotoStage } from "@/domain/report-input";
 import { RULES } from "@/generated/rules";
 import { useDraft } from "@/hooks/use-draft";
 import { type PhotoCapture, usePhotoCapture } from "@/hooks/use-photo-capture";

@@ -8,7 +8,7 @@ import { refreshSummaries, selectReports } from "@/database/replica";
 import type { SqliteConnection } from "@/device/sqlite";
 import type { OutboxChange, OutboxItem } from "@/domain/outbox";
 import { appendItem, discardFailedItem, retryFailedItem } from "@/domain/outbox-revisions";
-import type { LocalPhoto, ReportFields } from "@/domain/report";
+import type { LocalPhoto, ReportFields } from "@/domain/report-input";
 import { type ReportEdit, toOutboxChanges } from "@/domain/report-edit";
 import { releasePhotoFiles } from "@/sync/photo-files";
 import { toServerTime } from "@/sync/server-clock";

@@ -1,7 +1,7 @@
 import { selectUnreferencedPaths } from "@/database/outbox-items";
 import type { ImageFile } from "@/device/photos";
 import { isOfKind, type OutboxItem } from "@/domain/outbox";
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import type { SyncContext } from "@/sync/sync-context";
 
 export function getPhotoDirectory(userId: string): string {

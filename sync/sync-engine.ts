@@ -2,7 +2,7 @@ import { ApiError } from "@/api/api-error";
 import { fetchReport, isServerReachable } from "@/api/reports";
 import { storeDocuments } from "@/database/replica";
 import type { ImageFile } from "@/device/photos";
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { createChangeFeed } from "@/sync/change-feed";
 import { createOutboxCommands, type OutboxCommands } from "@/sync/outbox-commands";
 import { createOutboxProcessor } from "@/sync/outbox-processor";

@@ -5,7 +5,8 @@ import { PhotoCropper } from "@/components/photos/photo-cropper";
 import { PhotoImage } from "@/components/photos/photo-image";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
-import type { LocalPhoto, PhotoLocation } from "@/domain/report";
+import type { PhotoLocation } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { useTranslation } from "@/hooks/use-translation";
 
 export type EditorPhoto = PhotoLocation & {

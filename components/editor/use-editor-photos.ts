@@ -3,7 +3,8 @@ import { useWatch } from "react-hook-form";
 
 import type { EditorPhoto } from "@/components/editor/photo-sheet";
 import type { PhotoSource } from "@/device/photos";
-import type { LocalPhoto, ReportPhoto } from "@/domain/report";
+import type { ReportPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { canRemovePhoto } from "@/domain/report-access";
 import { RULES } from "@/generated/rules";
 import { useCurrentMember } from "@/hooks/use-current-member";

@@ -12,7 +12,7 @@ import { Text } from "@/components/ui/text";
 import { INK } from "@/constants/colors";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { FULL_CROP_AREA } from "@/domain/crop";
-import type { LocalPhoto } from "@/domain/report";
+import type { LocalPhoto } from "@/domain/report-input";
 import { usePhotoCrop } from "@/hooks/use-photo-crop";
 import { useTranslation } from "@/hooks/use-translation";
 

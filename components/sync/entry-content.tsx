@@ -4,7 +4,7 @@ import { Text } from "@/components/ui/text";
 import { RADII, SPACING } from "@/constants/layout";
 import { formatCoordinates } from "@/domain/geo";
 import type { OutboxItem } from "@/domain/outbox";
-import type { ReportFields } from "@/domain/report";
+import type { ReportFields } from "@/domain/report-input";
 import { useDevice } from "@/hooks/use-device";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useAssigneeNames } from "@/hooks/use-members";

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import type { OutboxChange, OutboxItem } from "@/domain/outbox";
-import type { ReportDocument, ReportFields } from "@/domain/report";
+import type { ReportDocument } from "@/domain/report";
+import type { ReportFields } from "@/domain/report-input";
 
 const CREATED_AT = "2027-03-01T08:00:00.000Z";
 
