@@ -1,19 +1,23 @@
 import { findBeforeAndAfter, getLifecycleAction, isForwardTransition } from "@/domain/lifecycle";
 
-test.each([
-  ["new", "inspected", "inspect", true],
-  ["inspected", "planned", "plan", true],
-  ["planned", "in_progress", "start", true],
-  ["in_progress", "completed", "complete", true],
-  ["completed", "closed", "close", true],
-  ["new", "rejected", "reject", false],
-  ["completed", "in_progress", "return", false],
-  ["closed", "new", "reopen", false],
-  ["rejected", "new", "reopen", false],
-] as const)("%s to %s is the action %s, forward: %s", (from, to, action, isForward) => {
-  const pair = { from, to };
+const TRANSITION_CASES = [
+  { from: "new", to: "inspected", action: "inspect", isForward: true },
+  { from: "inspected", to: "planned", action: "plan", isForward: true },
+  { from: "planned", to: "in_progress", action: "start", isForward: true },
+  { from: "in_progress", to: "completed", action: "complete", isForward: true },
+  { from: "completed", to: "closed", action: "close", isForward: true },
+  { from: "new", to: "rejected", action: "reject", isForward: false },
+  { from: "completed", to: "in_progress", action: "return", isForward: false },
+  { from: "closed", to: "new", action: "reopen", isForward: false },
+  { from: "rejected", to: "new", action: "reopen", isForward: false },
+] as const;
 
-  expect([getLifecycleAction(pair), isForwardTransition(pair)]).toEqual([action, isForward]);
+test.each(TRANSITION_CASES)("$from to $to is the action $action", ({ from, to, action }) => {
+  expect(getLifecycleAction({ from, to })).toBe(action);
+});
+
+test.each(TRANSITION_CASES)("$from to $to is forward: $isForward", ({ from, to, isForward }) => {
+  expect(isForwardTransition({ from, to })).toBe(isForward);
 });
 
 test("the comparison pairs the first before photo with the latest after photo", () => {

@@ -4,12 +4,8 @@ import type { Download, Page } from "@playwright/test";
 
 import { expect, test } from "@/e2e/support/fixtures";
 import { importCsv } from "@/e2e/support/imports";
+import { openMoreEntry } from "@/e2e/support/more-menu";
 import { addPhoto, createProject, createReport } from "@/e2e/support/records";
-
-async function openExports(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name: /^Exports/ }).click();
-}
 
 async function shareFile(page: Page, buttonName: string | RegExp): Promise<Download> {
   const download = page.waitForEvent("download");
@@ -34,7 +30,7 @@ test("an admin exports a CSV of one project with a header row and one row per re
   await createReport(admin, { title: "Outside the project" });
   await createReport(admin, { title: "Gully blocked", projectId: project.id });
   const { page } = await openPhone(admin);
-  await openExports(page);
+  await openMoreEntry(page, "Exports");
 
   await page.getByRole("button", { name: "Project: All projects" }).click();
   await page.getByRole("radio", { name: /Ring road/ }).click();
@@ -67,7 +63,7 @@ test("the PDF embeds a report's first photo and its after photo", async ({
 }) => {
   await addPhoto(admin, await addPhoto(admin, await createReport(admin)), "after");
   const { page } = await openPhone(admin);
-  await openExports(page);
+  await openMoreEntry(page, "Exports");
 
   const html = await readText(await shareFile(page, "Export 1 report"));
 
@@ -78,7 +74,7 @@ test("the PDF embeds a report's first photo and its after photo", async ({
 test("a PDF of over 500 reports comes in numbered parts", async ({ organisation, openPhone }) => {
   await importCsv(organisation.admin, buildCsv(501));
   const { page } = await openPhone(organisation.admin);
-  await openExports(page);
+  await openMoreEntry(page, "Exports");
 
   await page.getByRole("button", { name: "Export 501 reports" }).click();
   const download = await shareFile(page, /Part 2 of 2/);
@@ -91,14 +87,14 @@ test("over 5,000 reports are refused with their count", async ({ organisation, o
   await importCsv(organisation.admin, buildCsv(5001));
   const { page } = await openPhone(organisation.admin);
 
-  await openExports(page);
+  await openMoreEntry(page, "Exports");
 
   await expect(page.getByRole("alert")).toContainText("5,001 reports match");
 });
 
 test("the count follows a report that a colleague files", async ({ organisation, openPhone }) => {
   const { page } = await openPhone(organisation.admin);
-  await openExports(page);
+  await openMoreEntry(page, "Exports");
   await expect(page.getByText("No reports match.")).toBeVisible();
 
   await createReport(await organisation.addMember("inspector"));
@@ -108,7 +104,7 @@ test("the count follows a report that a colleague files", async ({ organisation,
 
 test("exporting offline says that it needs a connection", async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
-  await openExports(phone.page);
+  await openMoreEntry(phone.page, "Exports");
 
   await phone.goOffline();
 
@@ -121,7 +117,7 @@ test("a failed export shows its reason and can be repeated", async ({
 }) => {
   await createReport(organisation.admin);
   const { page } = await openPhone(organisation.admin);
-  await openExports(page);
+  await openMoreEntry(page, "Exports");
   await page.route(/\/exports\?/, (route) => route.abort(), { times: 1 });
 
   await page.getByRole("button", { name: "Export 1 report" }).click();

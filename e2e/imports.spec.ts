@@ -2,14 +2,10 @@ import type { Page } from "@playwright/test";
 
 import { expect, test } from "@/e2e/support/fixtures";
 import { importCsv } from "@/e2e/support/imports";
+import { openMoreEntry } from "@/e2e/support/more-menu";
 import { listReports } from "@/e2e/support/records";
 
 const CLEAN_CSV = "Title,Lat,Lng\nKerb broken,52.09,5.12\nGully blocked,52.10,5.13\n";
-
-async function openImport(page: Page): Promise<void> {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name: /^Import/ }).click();
-}
 
 async function pickFile(page: Page, content: string): Promise<void> {
   const chooser = page.waitForEvent("filechooser");
@@ -20,7 +16,7 @@ async function pickFile(page: Page, content: string): Promise<void> {
 }
 
 async function openValues(page: Page, content: string): Promise<void> {
-  await openImport(page);
+  await openMoreEntry(page, "Import");
   await pickFile(page, content);
   await page.getByRole("button", { name: "Next", exact: true }).click();
 }
@@ -115,7 +111,7 @@ test("going back returns one step and keeps the choices", async ({ organisation,
 
 test("a malformed file is refused with its row", async ({ organisation, openPhone }) => {
   const { page } = await openPhone(organisation.admin);
-  await openImport(page);
+  await openMoreEntry(page, "Import");
 
   await pickFile(page, `${CLEAN_CSV}"Lamp out,52.1,5.1\n`);
 
@@ -139,7 +135,7 @@ test("an import that loses its connection can be confirmed again", async ({
 
 test("importing offline says that it needs a connection", async ({ organisation, openPhone }) => {
   const phone = await openPhone(organisation.admin);
-  await openImport(phone.page);
+  await openMoreEntry(phone.page, "Import");
 
   await phone.goOffline();
 

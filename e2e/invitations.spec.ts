@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
 import { PREVIEW_URL } from "@/e2e/support/environment";
@@ -7,11 +5,10 @@ import { expect, test, waitForMail } from "@/e2e/support/fixtures";
 import { getLink } from "@/e2e/support/inbox";
 import type { TestMember } from "@/e2e/support/members";
 import { openMoreEntry } from "@/e2e/support/more-menu";
-
-const createAddress = () => `noor-${randomUUID().slice(0, 8)}@example.com`;
+import { createEmailAddress } from "@/e2e/support/sign-in";
 
 async function inviteInspector(admin: TestMember): Promise<string> {
-  const email = createAddress();
+  const email = createEmailAddress();
   await admin.api.POST("/invitations", { body: { email, role: "inspector" } });
   return email;
 }
@@ -38,7 +35,7 @@ test("an invited inspector is listed, and the link signs them in with that role"
   organisation,
   openPhone,
 }) => {
-  const email = createAddress();
+  const email = createEmailAddress();
   const { page: adminPage } = await openPhone(organisation.admin);
   const { page } = await openPhone();
 

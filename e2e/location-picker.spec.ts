@@ -1,11 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { expect, test } from "@/e2e/support/fixtures";
+import { openMoreEntry } from "@/e2e/support/more-menu";
 import { getData } from "@/e2e/support/records";
 
 async function openPicker(page: Page): Promise<Locator> {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name: /^Organisation/ }).click();
+  await openMoreEntry(page, "Organisation");
   await page.getByRole("button", { name: "Default map centre" }).click();
   return page.getByRole("dialog");
 }

@@ -2,15 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { expect, test, waitForMail } from "@/e2e/support/fixtures";
 import { getSignInCode } from "@/e2e/support/inbox";
-import type { TestMember, TestOrganisation } from "@/e2e/support/members";
+import { disableMember } from "@/e2e/support/members";
 import { createEmailAddress, requestCode, signInWithCode } from "@/e2e/support/sign-in";
-
-async function disableMember({ admin }: TestOrganisation, member: TestMember): Promise<void> {
-  await admin.api.PATCH("/members/{id}", {
-    params: { path: { id: member.id } },
-    body: { status: "disabled" },
-  });
-}
 
 async function submitOrganisation(page: Page): Promise<void> {
   await page.getByLabel("Organisation name").fill("Test Roads");

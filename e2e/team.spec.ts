@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "@/e2e/support/fixtures";
-import type { TestMember } from "@/e2e/support/members";
+import { disableMember, type TestMember } from "@/e2e/support/members";
 import { openMoreEntry } from "@/e2e/support/more-menu";
 import { advanceReport, createReport, getData, listReports } from "@/e2e/support/records";
 
@@ -79,20 +79,14 @@ test("a disabled member's open app is signed out", async ({ organisation, openPh
   const { page } = await openPhone(worker);
   await expect(page.getByRole("tab", { name: "More" })).toBeVisible();
 
-  await organisation.admin.api.PATCH("/members/{id}", {
-    params: { path: { id: worker.id } },
-    body: { status: "disabled" },
-  });
+  await disableMember(organisation, worker);
 
   await expect(page.getByText("You were signed out")).toBeVisible();
 });
 
 test("a disabled member can be enabled", async ({ organisation, openPhone }) => {
   const worker = await organisation.addMember("field");
-  await organisation.admin.api.PATCH("/members/{id}", {
-    params: { path: { id: worker.id } },
-    body: { status: "disabled" },
-  });
+  await disableMember(organisation, worker);
   const { page } = await openPhone(organisation.admin);
   await openProfile(page, worker);
 

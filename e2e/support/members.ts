@@ -92,3 +92,13 @@ export function createLargeOrganisation(
 export async function getDemoMember(apiUrl: string, role: Role): Promise<TestMember> {
   return signInMember(apiUrl, await postFixture(apiUrl, `/demo-members/${role}`));
 }
+
+export async function disableMember(
+  { admin }: TestOrganisation,
+  member: TestMember,
+): Promise<void> {
+  await admin.api.PATCH("/members/{id}", {
+    params: { path: { id: member.id } },
+    body: { status: "disabled" },
+  });
+}
