@@ -9,7 +9,7 @@ export async function fetchProjects(api: ApiClient): Promise<Project[]> {
 
 export async function createProject(
   api: ApiClient,
-  fields: Schemas["ProjectCreateRequest"],
+  fields: Schemas["CreateProjectRequest"],
 ): Promise<Project> {
   return (await api.post<Project>("/projects", fields)).data;
 }
@@ -17,7 +17,7 @@ export async function createProject(
 export async function updateProject(
   api: ApiClient,
   projectId: string,
-  changes: Schemas["ProjectUpdateRequest"],
+  changes: Schemas["UpdateProjectRequest"],
 ): Promise<Project> {
   return (await api.patch<Project>(`/projects/${projectId}`, changes)).data;
 }

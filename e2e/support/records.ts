@@ -22,7 +22,7 @@ export async function getData<Data>(request: Promise<{ data?: Data }>): Promise<
 
 export function createProject(
   author: TestMember,
-  overrides: Partial<Schemas["ProjectCreateRequest"]> = {},
+  overrides: Partial<Schemas["CreateProjectRequest"]> = {},
 ): Promise<Schemas["ProjectResponse"]> {
   const code = randomUUID().slice(0, 8).toUpperCase();
   return getData(

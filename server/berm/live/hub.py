@@ -10,6 +10,7 @@ import psycopg
 from sqlalchemy.exc import OperationalError
 
 from berm.context import AppContext
+from berm.database import CONNECT_TIMEOUT_SECONDS
 from berm.live.authorisation import close_unauthorised
 from berm.live.publishing import CHANNEL, LiveEnvelope, Resource
 from berm.live.subscription import CATCH_UP_MESSAGE, Subscription
@@ -66,7 +67,7 @@ class LiveHub:
         async with await psycopg.AsyncConnection.connect(
             url.render_as_string(hide_password=False),
             autocommit=True,
-            connect_timeout=5,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
             # A listener sends nothing, so only TCP keepalives reveal that its server has gone.
             keepalives_idle=15,
             keepalives_interval=5,

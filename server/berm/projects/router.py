@@ -10,11 +10,11 @@ from berm.members.models import User
 from berm.projects import service
 from berm.projects.queries import load_project, load_projects
 from berm.projects.schemas import (
-    ProjectCreateRequest,
+    CreateProjectRequest,
     ProjectListResponse,
     ProjectMembersRequest,
     ProjectResponse,
-    ProjectUpdateRequest,
+    UpdateProjectRequest,
 )
 
 router = APIRouter(prefix="/projects", tags=["projects"])
@@ -29,7 +29,7 @@ async def list_projects(session: Session, user: CurrentUser, now: Now) -> Projec
 
 @router.post("", status_code=201)
 async def create_project(
-    body: ProjectCreateRequest, session: Session, user: ProjectManager, now: Now
+    body: CreateProjectRequest, session: Session, user: ProjectManager, now: Now
 ) -> ProjectResponse:
     project = await service.create_project(session, user, body, now)
     return await load_project(session, project, now)
@@ -37,7 +37,7 @@ async def create_project(
 
 @router.patch("/{project_id}")
 async def update_project(
-    project_id: UUID, body: ProjectUpdateRequest, session: Session, user: ProjectManager, now: Now
+    project_id: UUID, body: UpdateProjectRequest, session: Session, user: ProjectManager, now: Now
 ) -> ProjectResponse:
     project = await service.update_project(session, user, project_id, body)
     return await load_project(session, project, now)

@@ -4,28 +4,28 @@ from uuid import UUID
 
 from pydantic import BaseModel, ConfigDict, Field
 
-from berm.limits import NAME_MAX_LENGTH, PROJECT_CODE_MAX_LENGTH, PROJECT_MAX_MEMBERS
+from berm.limits import PROJECT_CODE_MAX_LENGTH, PROJECT_MAX_MEMBERS
+from berm.organisations.schemas import Name
 from berm.projects.models import ProjectStatus
 from berm.reports.enums import Category
 from berm.schemas import NoNul, RequestModel, ResponseModel, constrain_text
 
 ProjectCode = Annotated[str, constrain_text(1, PROJECT_CODE_MAX_LENGTH), NoNul]
-ProjectName = Annotated[str, constrain_text(1, NAME_MAX_LENGTH), NoNul]
 
 
-class ProjectCreateRequest(RequestModel):
+class CreateProjectRequest(RequestModel):
     code: ProjectCode
-    name: ProjectName
+    name: Name
     category: Category
     start_date: date | None = None
     end_date: date | None = None
 
 
-class ProjectUpdateRequest(RequestModel):
+class UpdateProjectRequest(RequestModel):
     """An omitted field keeps its value. Null clears a date, and is ignored elsewhere."""
 
     code: ProjectCode | None = None
-    name: ProjectName | None = None
+    name: Name | None = None
     category: Category | None = None
     status: ProjectStatus | None = None
     start_date: date | None = None

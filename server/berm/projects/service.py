@@ -14,7 +14,7 @@ from berm.live.publishing import Resource, publish_change
 from berm.members.models import MemberStatus, User
 from berm.organisations.locking import lock_organisation
 from berm.projects.models import Project, ProjectMember
-from berm.projects.schemas import ProjectCreateRequest, ProjectUpdateRequest
+from berm.projects.schemas import CreateProjectRequest, UpdateProjectRequest
 
 NULLABLE_FIELDS = {"start_date", "end_date"}
 
@@ -34,7 +34,7 @@ async def validate_project(session: AsyncSession, project: Project) -> None:
 
 
 async def create_project(
-    session: AsyncSession, user: User, request: ProjectCreateRequest, now: datetime
+    session: AsyncSession, user: User, request: CreateProjectRequest, now: datetime
 ) -> Project:
     await lock_organisation(session, user.org_id)
     project = Project(id=uuid4(), org_id=user.org_id, created_by=user.id, **dict(request))
@@ -46,7 +46,7 @@ async def create_project(
 
 
 async def update_project(
-    session: AsyncSession, user: User, project_id: UUID, request: ProjectUpdateRequest
+    session: AsyncSession, user: User, project_id: UUID, request: UpdateProjectRequest
 ) -> Project:
     await lock_organisation(session, user.org_id)
     project = await get_scoped(session, Project, project_id, user.org_id)

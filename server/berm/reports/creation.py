@@ -32,7 +32,7 @@ SELECT_ID_BY_CLIENT_ID = select(Report.id).where(
 )
 
 
-async def repeat_result(
+async def read_previous_result(
     session: AsyncSession, org_id: UUID, report_id: UUID, client_id: UUID
 ) -> ReportWriteResult:
     result = await find_previous_result(session, org_id, report_id, client_id)
@@ -77,12 +77,12 @@ async def create_report(
     except ApiError:
         # The retry of a committed creation succeeds, even when its checks now fail.
         if existing_id := await session.scalar(SELECT_ID_BY_CLIENT_ID, key):
-            return await repeat_result(session, org_id, existing_id, client_id), False
+            return await read_previous_result(session, org_id, existing_id, client_id), False
         raise
     if not await insert_report(session, report):
         await session.rollback()
         existing_id = (await session.scalars(SELECT_ID_BY_CLIENT_ID, key)).one()
-        return await repeat_result(session, org_id, existing_id, client_id), False
+        return await read_previous_result(session, org_id, existing_id, client_id), False
 
     notices = []
     # The report row itself deduplicates a creation; a receipt is needed only to repeat a notice.

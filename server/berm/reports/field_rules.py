@@ -2,7 +2,6 @@
 
 from datetime import date, datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +9,7 @@ from berm.access.permissions import Permission, has_permission
 from berm.access.scoping import get_scoped
 from berm.errors import ApiError, ErrorCode, InvalidFieldError
 from berm.members.models import MemberStatus, User
+from berm.organisations.calendar import get_local_date
 from berm.projects.models import Project
 from berm.reports.documents import ReportField, WriteNotice
 
@@ -24,7 +24,7 @@ def check_location(lat: float | None, lng: float | None) -> None:
 
 
 def check_due_date(due_date: date | None, created_at: datetime, time_zone: str) -> None:
-    creation_date = created_at.astimezone(ZoneInfo(time_zone)).date()
+    creation_date = get_local_date(created_at, time_zone)
     if due_date is not None and due_date < creation_date:
         raise InvalidFieldError("dueDate", f"must not precede the creation date {creation_date}")
 
