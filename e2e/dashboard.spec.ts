@@ -31,6 +31,17 @@ test("an empty dashboard leads to the report editor", async ({ organisation, ope
   await expect(page.getByRole("textbox", { name: "Title" })).toBeVisible();
 });
 
+test("an empty dashboard leads an admin to the invitation form", async ({
+  organisation,
+  openPhone,
+}) => {
+  const { page } = await openPhone(organisation.admin);
+
+  await page.getByRole("button", { name: "Invite your crew" }).click();
+
+  await expect(page.getByLabel("E-mail address")).toBeVisible();
+});
+
 test("a planned report with a past due date counts as overdue", async ({
   organisation,
   openPhone,

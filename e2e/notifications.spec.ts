@@ -137,3 +137,10 @@ test("an item read offline stays read after a restart and a reconnect", async ({
   await goOnline();
   await expect.poll(() => fetchUnreadCount(inspector)).toBe(0);
 });
+
+test("a viewer has no inbox", async ({ organisation, openPhone }) => {
+  const { page } = await openPhone(await organisation.addMember("viewer"));
+
+  await expect(page.getByRole("button", { name: "Sync status" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Inbox" })).toBeHidden();
+});

@@ -2,6 +2,7 @@ import { fillNewReport } from "@/e2e/support/editor";
 import { expect, test } from "@/e2e/support/fixtures";
 import { openMoreEntry } from "@/e2e/support/more-menu";
 import { createReport } from "@/e2e/support/records";
+import { getButton, openReportDetail } from "@/e2e/support/report-detail";
 
 for (const entry of ["Week plan", "Team", "Exports", "Import", "Organisation"]) {
   test(`a demotion closes the open ${entry} screen`, async ({ organisation, openPhone }) => {
@@ -49,4 +50,16 @@ test("an editor that a demotion closed keeps its draft", async ({ organisation, 
   await page.getByRole("button", { name: "New report" }).click();
 
   await expect(editor.title).toHaveValue("Sunken gully");
+});
+
+test("a demotion closes a report's open sheet", async ({ organisation, openPhone }) => {
+  const inspector = await organisation.addMember("inspector");
+  const report = await createReport(inspector);
+  const { page } = await openReportDetail(await openPhone(inspector), report);
+  await getButton(page, "Reject").click();
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await organisation.setRole(inspector, "viewer");
+
+  await expect(page.getByRole("dialog")).toBeHidden();
 });

@@ -16,6 +16,7 @@ function EmptyDashboard() {
   const navigation = useNavigation();
   const canCreate = usePermission("contribute");
   const canImport = usePermission("import_reports");
+  const canInvite = usePermission("manage_team");
   const createAction = {
     label: t("reports.createReport"),
     onPress: () => navigation.navigate("ReportEditor"),
@@ -28,6 +29,15 @@ function EmptyDashboard() {
         description={t("dashboard.empty.description")}
         action={canCreate ? createAction : undefined}
       />
+      {canInvite && (
+        <Button
+          label={t("dashboard.empty.invite")}
+          icon="person-add-outline"
+          variant="plain"
+          isCompact
+          onPress={() => navigation.navigate("InviteMember")}
+        />
+      )}
       {canImport && (
         <Button
           label={t("dashboard.empty.import")}

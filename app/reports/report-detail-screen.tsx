@@ -6,16 +6,19 @@ import { ErrorState } from "@/components/ui/error-state";
 import { StackHeader } from "@/components/ui/header";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Skeleton } from "@/components/ui/skeleton";
+import { useCurrentMember } from "@/hooks/use-current-member";
 import { useReport } from "@/hooks/use-report";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function ReportDetailScreen({ route, navigation }: MemberScreenProps<"ReportDetail">) {
   const t = useTranslation();
+  const { role } = useCurrentMember().user;
   const { params } = route;
   const { report, error, retry } = useReport(
     "clientId" in params ? params.clientId : params.reportId,
   );
-  if (report) return <ReportDetail key={report.clientId} report={report} />;
+  // `role` in the key closes the sheets that were opened under the previous role.
+  if (report) return <ReportDetail key={`${report.clientId}-${role}`} report={report} />;
 
   const isNotFound = hasErrorCode(error, "not_found");
   return (

@@ -57,7 +57,9 @@ function MemberProfile({ member, onRemoved }: { member: Member; onRemoved: () =>
       {invitation && <InvitationSection invitation={invitation} onRevoked={onRemoved} />}
       {hasJoined && <AssignedReports member={member} />}
       {hasJoined && canManage && member.id !== user.id && <MemberAccess member={member} />}
-      {isChangingRole && <RoleSheet member={member} onClose={() => setIsChangingRole(false)} />}
+      {canManage && isChangingRole && (
+        <RoleSheet member={member} onClose={() => setIsChangingRole(false)} />
+      )}
     </>
   );
 }

@@ -35,7 +35,7 @@ export function ProjectMembers({ project }: { project: Project }) {
           />
         ))}
       </ListGroup>
-      {isSheetOpen && (
+      {canAssign && isSheetOpen && (
         <ProjectMembersSheet project={project} onClose={() => setIsSheetOpen(false)} />
       )}
     </>

@@ -64,7 +64,7 @@ export function InvitationSection({ invitation, onRevoked }: InvitationSectionPr
           />
         </>
       )}
-      {isConfirming && (
+      {canManage && isConfirming && (
         <ConfirmSheet
           title={t("team.invitation.revokeTitle")}
           description={t("team.invitation.revokeConsequence", { email })}

@@ -1,4 +1,5 @@
 import { daysInWeek } from "date-fns/constants";
+import uniqBy from "lodash/uniqBy";
 import { useState } from "react";
 
 import { ListGroup, ListRow } from "@/components/ui/list-group";
@@ -30,11 +31,15 @@ export function DateSheet({ title, value, onChange, onClose, ...props }: DateShe
   const today = useToday();
   const [isCalendarOpen, setIsCalendarOpen] = useState(!props.hasShortcuts);
 
-  const shortcuts = [
-    { label: t("common.today"), date: today },
-    { label: t("common.tomorrow"), date: addDaysToDate(today, 1) },
-    { label: t("common.nextWeek"), date: addDaysToDate(getWeekStart(today), daysInWeek) },
-  ];
+  // On a Sunday, next Monday is tomorrow.
+  const shortcuts = uniqBy(
+    [
+      { label: t("common.today"), date: today },
+      { label: t("common.tomorrow"), date: addDaysToDate(today, 1) },
+      { label: t("common.nextWeek"), date: addDaysToDate(getWeekStart(today), daysInWeek) },
+    ],
+    "date",
+  );
 
   function selectDate(date: IsoDate | null): void {
     onChange(date);

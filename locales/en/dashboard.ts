@@ -1,6 +1,7 @@
 export const dashboard = {
   empty: {
     description: "Figures, charts and activity appear here with the first report.",
+    invite: "Invite your crew",
     import: "Import from a spreadsheet",
   },
   task: {

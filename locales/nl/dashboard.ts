@@ -3,6 +3,7 @@ import type { dashboard as source } from "@/locales/en/dashboard";
 export const dashboard: typeof source = {
   empty: {
     description: "Vanaf de eerste melding zie je hier cijfers, grafieken en activiteit.",
+    invite: "Je team uitnodigen",
     import: "Importeren uit een spreadsheet",
   },
   task: {
