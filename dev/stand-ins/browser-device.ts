@@ -19,7 +19,8 @@ const API_URL = process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000";
 
 const PUSH_TOKEN_KEY = "preview.pushToken";
 
-function getPushToken(): string {
+function getPushToken(): string | null {
+  if (getPreviewSetting("preview.isPushPermissionDenied") === "true") return null;
   const token = localStorage.getItem(PUSH_TOKEN_KEY) ?? `preview-${crypto.randomUUID()}`;
   localStorage.setItem(PUSH_TOKEN_KEY, token);
   return token;

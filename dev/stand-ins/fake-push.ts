@@ -7,7 +7,8 @@ export type FakePush = {
   registeredTokens: string[];
 };
 
-export function createFakePush(deviceToken: string): FakePush {
+/** A null `deviceToken` stands for a denied permission. */
+export function createFakePush(deviceToken: string | null): FakePush {
   const openedPushes = createBufferedChannel<PushTarget>();
   const registeredTokens: string[] = [];
   return {

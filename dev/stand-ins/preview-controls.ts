@@ -28,6 +28,8 @@ export type PreviewSetting =
   | "preview.apiUrl"
   /** "true" denies the camera and the gallery. */
   | "preview.isPhotoPermissionDenied"
+  /** "true" denies notifications, from the next launch on. */
+  | "preview.isPushPermissionDenied"
   /** "true" makes every file write and database write fail. */
   | "preview.isDiskFull";
 
