@@ -18,7 +18,7 @@ export const dashboard: typeof source = {
     overdue: {
       title: { one: "1 melding is te laat", other: "%{formattedCount} meldingen zijn te laat" },
       description: "Niet gereed op de einddatum",
-      action: "Bekijk achterstand",
+      action: "Achterstand bekijken",
     },
     verify: {
       title: { one: "1 klus te controleren", other: "%{formattedCount} klussen te controleren" },
@@ -32,11 +32,8 @@ export const dashboard: typeof source = {
     },
     none: {
       overline: "Op schema",
-      title: "Niets is te laat",
-      description: {
-        one: "1 klus gereed deze week",
-        other: "%{formattedCount} klussen gereed deze week",
-      },
+      title: "Geen achterstand",
+      description: { one: "1 klus gereed deze week", other: "%{formattedCount} klussen gereed deze week" },
     },
   },
   counter: {

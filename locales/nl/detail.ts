@@ -8,7 +8,7 @@ export const detail: typeof source = {
   notFound: {
     title: "Melding niet gevonden",
     description: "De melding is weggegooid of hoort bij een andere organisatie.",
-    action: "Ga terug",
+    action: "Terug",
   },
   action: {
     inspect: "Inspectie klaar",
@@ -52,7 +52,7 @@ export const detail: typeof source = {
       title: "Werk gereed melden",
       description: "Met een foto van het resultaat kan het zonder bezoek worden gecontroleerd.",
       placeholder: "Wat je hebt gedaan, gebruikt materiaal",
-      confirm: "Meld gereed",
+      confirm: "Gereed melden",
     },
     reject: {
       title: "Deze melding afwijzen?",
@@ -83,7 +83,7 @@ export const detail: typeof source = {
     title: "Iemand anders heeft de status al gewijzigd",
     description:
       "Je wijziging naar ‘%{status}’ is niet opgeslagen. Hieronder staat de laatste stand.",
-    postNote: "Plaats als reactie",
+    postNote: "Als reactie plaatsen",
     dismiss: "Begrepen",
   },
   photos: {

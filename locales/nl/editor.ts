@@ -2,17 +2,17 @@ import type { editor as source } from "@/locales/en/editor";
 
 export const editor: typeof source = {
   newTitle: "Nieuwe melding",
-  editTitle: "Melding wijzigen",
+  editTitle: "Melding bewerken",
   saveNew: "Melding opslaan",
   saveChanges: "Wijzigingen opslaan",
   saveCorrection: "Opnieuw versturen",
   saved: "Melding opgeslagen",
-  savedOffline: "Opgeslagen op deze telefoon. Wordt verstuurd zodra je bereik hebt.",
+  savedOffline: "Opgeslagen op deze telefoon. Wordt verzonden zodra je bereik hebt.",
   changesSaved: "Wijzigingen opgeslagen",
   draftKept: "Bewaard",
   draftNotKept: "Niet bewaard",
   saveFailed: "Opslaan op je telefoon is niet gelukt. Maak ruimte vrij en probeer het opnieuw.",
-  refused: "Deze melding is niet verstuurd. %{reason} Pas de melding aan en verstuur opnieuw.",
+  refused: "Deze melding is niet verzonden. %{reason} Pas de melding aan en verstuur opnieuw.",
   notEditable: "Je kunt de gegevens van deze melding niet meer wijzigen.",
   titlePlaceholder: "Wat is er mis, en waar?",
   descriptionPlaceholder: "Omvang, oorzaak, gevaar, wat je al deed",
@@ -53,7 +53,7 @@ export const editor: typeof source = {
   photos: {
     take: "Foto maken",
     takeCount: "Foto %{count}/%{max}",
-    choose: "Kies uit galerij",
+    choose: "Uit galerij kiezen",
     gallery: "Galerij",
     photo: "Foto %{number}",
     crop: "Bijsnijden",
@@ -61,7 +61,7 @@ export const editor: typeof source = {
   },
   crop: {
     title: "Foto bijsnijden",
-    hint: "Sleep de hoeken om wat belangrijk is.",
+    hint: "Sleep de hoeken tot alleen het belangrijke in beeld is.",
     apply: "Bijsnijden toepassen",
     corner: {
       topLeft: "Hoek linksboven",

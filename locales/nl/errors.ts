@@ -14,7 +14,7 @@ export const errors: typeof source = {
   payload_too_large: "Dit is te groot om te versturen.",
   validation_failed: "De server heeft niet alle gegevens geaccepteerd.",
   rate_limited: "Te veel pogingen. Wacht een paar minuten en probeer het opnieuw.",
-  service_unavailable: "De server is bezet. Probeer het zo opnieuw.",
+  service_unavailable: "De server heeft het druk. Probeer het zo opnieuw.",
   membership_required: "Je bent geen lid van een organisatie.",
   code_incorrect: "Die code klopt niet. Controleer de e-mail en probeer het opnieuw.",
   code_expired: "Die code is verlopen. Vraag een nieuwe aan.",

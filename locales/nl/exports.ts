@@ -3,7 +3,7 @@ import type { exportText as source } from "@/locales/en/exports";
 export const exportText: typeof source = {
   periodLabel: "Periode",
   period: {
-    all: "Hele periode",
+    all: "Alles tot nu toe",
     thisWeek: "Deze week",
     thisMonth: "Deze maand",
     lastMonth: "Vorige maand",
@@ -29,7 +29,7 @@ export const exportText: typeof source = {
     geojsonHint: "Punten voor QGIS of ArcGIS",
   },
   export: "Exporteren",
-  exportCount: { one: "Exporteer 1 melding", other: "Exporteer %{formattedCount} meldingen" },
+  exportCount: { one: "1 melding exporteren", other: "%{formattedCount} meldingen exporteren" },
   preparing: "Bestand maken…",
   noMatch:
     "Geen meldingen gevonden. Kies een andere periode, een ander project of een andere status.",

@@ -18,8 +18,8 @@ export const imports: typeof source = {
     title: "Zet je openstaande werk in Berm",
     description:
       "Je controleert de kolommen en ziet een voorbeeld voordat er iets wordt toegevoegd.",
-    pick: "Kies een bestand",
-    pickAnother: "Kies een ander bestand",
+    pick: "Bestand kiezen",
+    pickAnother: "Ander bestand kiezen",
     continue: "Verder met dit bestand",
     goodToKnow: "Goed om te weten",
     format: "Excel of CSV",
@@ -67,7 +67,7 @@ export const imports: typeof source = {
       other:
         "%{count} zeldzamere waarden staan er niet bij. Herkent Berm ze niet, dan geldt de standaard.",
     },
-    showPreview: "Toon voorbeeld",
+    showPreview: "Voorbeeld tonen",
   },
   questions: {
     open: "Beantwoord de vraag hierboven om verder te gaan.",
@@ -98,7 +98,7 @@ export const imports: typeof source = {
   result: {
     overline: "Import voltooid",
     title: { one: "1 melding toegevoegd", other: "%{formattedCount} meldingen toegevoegd" },
-    showReports: "Toon meldingen",
+    showReports: "Meldingen tonen",
   },
   reason: {
     missing_coordinates: "Geen coördinaten",

@@ -1,11 +1,11 @@
 import type { map as source } from "@/locales/en/map";
 
 export const map: typeof source = {
-  pin: "Speld",
+  pin: "Pin",
   myLocation: "Mijn locatie",
   reportLabel: "%{number} %{title}, prioriteit %{priority}",
   clusterLabel: "%{reports}, hoogste prioriteit %{priority}",
-  openReport: "Open melding",
+  openReport: "Melding openen",
   nextAtSpot: "Volgende hier · %{position} van %{total}",
   empty: "Nog geen meldingen. Ze staan hier zodra iemand er een maakt.",
   emptyCreate: "Nog geen meldingen. Maak de eerste.",
@@ -14,7 +14,7 @@ export const map: typeof source = {
   activeFilters: "Filters · %{count}",
   team: {
     count: "%{count} buiten",
-    title: "In het veld",
+    title: "Buiten aan het werk",
     empty: "Niemand heeft de afgelopen 8 uur een positie gedeeld.",
     markerLabel: "%{name}, laatst gezien: %{age}",
     now: "nu",
@@ -41,9 +41,9 @@ export const map: typeof source = {
   },
   picker: {
     title: "Kies de locatie",
-    placeHint: "Tik op de kaart om de speld te plaatsen.",
-    moveHint: "Tik op de kaart, of houd de speld vast en sleep.",
-    noPin: "Nog geen speld",
-    confirm: "Gebruik deze locatie",
+    placeHint: "Tik op de kaart om de pin te plaatsen.",
+    moveHint: "Tik op de kaart, of houd de pin vast en sleep.",
+    noPin: "Nog geen pin",
+    confirm: "Locatie gebruiken",
   },
 };

@@ -14,11 +14,11 @@ export const organisation: typeof source = {
     "Teamleden kunnen hun positie tonen zolang Berm open is. Uitzetten wist alle posities.",
   logo: {
     title: "Logo",
-    hint: "Staat op je pdf-exports",
+    hint: "Staat op je PDF-exports",
     choose: "Logo kiezen",
     replace: "Logo vervangen",
     remove: "Logo verwijderen",
-    removeConsequence: "Op nieuwe pdf-exports staat dan alleen de naam van je organisatie.",
+    removeConsequence: "Op nieuwe PDF-exports staat dan alleen de naam van je organisatie.",
     removeConfirm: "Verwijderen",
     permissionDenied: "Berm heeft toegang tot je foto's nodig voor het logo. Open instellingen",
   },

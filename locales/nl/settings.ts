@@ -6,7 +6,7 @@ export const settings: typeof source = {
   profile: {
     group: "Profiel",
     name: "Naam",
-    changeName: "Wijzig je naam",
+    changeName: "Naam wijzigen",
     nameSaved: "Naam opgeslagen",
     email: "E-mail",
   },
@@ -30,7 +30,7 @@ export const settings: typeof source = {
   display: {
     group: "Deze telefoon",
     theme: "Thema",
-    system: "Zoals telefoon",
+    system: "Automatisch",
     light: "Licht",
     dark: "Donker",
     language: "Taal",
@@ -70,21 +70,21 @@ export const settings: typeof source = {
     account: {
       title: "Je account verwijderen?",
       description:
-        "Je naam en e-mailadres worden gewist. Je meldingen en reacties blijven staan, onder “Voormalig lid”. Dit kan niet ongedaan worden gemaakt.",
-      confirm: "Verwijder mijn account",
+        "Je naam en e-mailadres worden gewist. Je meldingen en reacties blijven staan, onder ‘Voormalig lid’. Dit kan niet ongedaan worden gemaakt.",
+      confirm: "Mijn account verwijderen",
     },
     organisation: {
       title: "%{organisation} ook verwijderen?",
       description:
         "Je bent het enige actieve lid, dus de organisatie wordt met je account verwijderd: alle meldingen, foto's en projecten. Dit kan niet ongedaan worden gemaakt.",
-      confirm: "Verwijder alles",
+      confirm: "Alles verwijderen",
     },
     unsent: {
       one: "1 niet-verzonden wijziging gaat verloren.",
       other: "%{count} niet-verzonden wijzigingen gaan verloren.",
     },
     typeName: "Typ de naam van de organisatie",
-    nameMismatch: "Typ “%{organisation}” om te bevestigen.",
+    nameMismatch: "Typ ‘%{organisation}’ om te bevestigen.",
     done: "Je account is verwijderd",
   },
 };

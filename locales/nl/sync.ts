@@ -40,14 +40,15 @@ export const sync: typeof source = {
   correct: "Aanpassen",
   retry: "Opnieuw",
   discardTitle: "Deze wijziging weggooien?",
-  discardDescription: "Ze staat alleen op deze telefoon en kan niet worden teruggehaald.",
+  discardDescription:
+    "Deze wijziging staat alleen op deze telefoon en kan niet worden teruggehaald.",
   discardReportTitle: "Deze melding weggooien?",
   discardReportDescription:
     "De melding, met foto's en reacties, staat alleen op deze telefoon en kan niet worden teruggehaald.",
   notice: {
     change_failed:
-      "%{report}: je wijziging kon niet worden verzonden. Ze blijft op deze telefoon staan.",
-    noteKept: "Je toelichting staat bij de niet verzonden wijzigingen.",
+      "%{report}: je wijziging kon niet worden verzonden. Die blijft op deze telefoon staan.",
+    noteKept: "Je toelichting staat bij de niet-verzonden wijzigingen.",
     edit_superseded:
       "%{report}: iemand heeft ‘%{field}’ na jou gewijzigd, dus die versie blijft staan.",
     assignee_unavailable:

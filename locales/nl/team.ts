@@ -6,7 +6,7 @@ export const team: typeof source = {
   you: "jij",
   search: "Zoek op naam of rol",
   noMatch: "Niemand gevonden",
-  emptyTitle: "Je bent nog alleen",
+  emptyTitle: "Je bent nog de enige",
   emptyDescription: "Nodig je ploeg uit om samen werk te melden en te plannen.",
   removed: "Deze collega zit niet meer in het team",
   backToTeam: "Terug naar het team",
@@ -48,7 +48,7 @@ export const team: typeof source = {
   },
   work: {
     title: "Lopend werk",
-    empty: "Nu niets te doen",
+    empty: "Geen lopend werk",
     all: "Alle toegewezen meldingen",
   },
   reassign: {
@@ -71,7 +71,7 @@ export const team: typeof source = {
   enable: { action: "Teamlid activeren", done: "%{name} kan weer inloggen" },
   join: {
     title: "Uitnodiging",
-    heading: "Sluit je aan bij %{organisation}",
+    heading: "Word lid van %{organisation}",
     invitedBy: "Uitgenodigd door %{name}",
     email: "Je inlogadres",
     accept: "Uitnodiging accepteren",
