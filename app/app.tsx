@@ -8,6 +8,7 @@ import { InvitationGate } from "@/app/invitation/invitation-gate";
 import { RootNavigator } from "@/app/navigation/root-navigator";
 import { RecoveryScreen } from "@/app/recovery-screen";
 import { SessionProvider } from "@/app/session-provider";
+import { ThemeProvider } from "@/app/theme-provider";
 import { ToastHost } from "@/components/ui/toast-host";
 import type { DeviceServices } from "@/device/device-services";
 import { DeviceContext } from "@/hooks/use-device";
@@ -18,17 +19,19 @@ export function App({ device }: { device: DeviceServices }) {
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <SessionProvider>
-              <ErrorBoundary
-                FallbackComponent={RecoveryScreen}
-                onError={(error) => device.crashReporter.recordError(error)}
-              >
-                <InvitationGate>
-                  <RootNavigator />
-                </InvitationGate>
-              </ErrorBoundary>
-            </SessionProvider>
-            <ToastHost />
+            <ThemeProvider>
+              <SessionProvider>
+                <ErrorBoundary
+                  FallbackComponent={RecoveryScreen}
+                  onError={(error) => device.crashReporter.recordError(error)}
+                >
+                  <InvitationGate>
+                    <RootNavigator />
+                  </InvitationGate>
+                </ErrorBoundary>
+              </SessionProvider>
+              <ToastHost />
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -56,6 +56,10 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     );
   }, [device, store, phase]);
 
+  useEffect(() => {
+    if (phase !== "starting") device.system.hideSplashScreen();
+  }, [device, phase]);
+
   if (phase === "starting") return null;
   if (phase === "failed") return <RecoveryScreen resetErrorBoundary={() => setPhase("starting")} />;
   return <SessionContext value={store}>{children}</SessionContext>;

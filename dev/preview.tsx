@@ -1,6 +1,10 @@
 import { registerRootComponent } from "expo";
+import { enableScreens } from "react-native-screens";
 
 import { App } from "@/app/app";
 import { createBrowserDevice } from "@/dev/stand-ins/browser-device";
+
+// The default on a phone: inactive tabs are detached, so that they cannot take the focus.
+enableScreens();
 
 void createBrowserDevice().then((device) => registerRootComponent(() => <App device={device} />));

@@ -161,3 +161,15 @@ test("a switch that cannot be stored moves back", async ({ organisation, openPho
   await expect(page.getByText("This needs a connection")).toBeVisible();
   await expect(page.getByRole("switch", { name: "Comments" })).toBeChecked();
 });
+
+test("closing a changed name asks before discarding it", async ({ organisation, openPhone }) => {
+  const { page } = await openPhone(organisation.admin);
+  await openMoreEntry(page, "Account");
+  await page.getByRole("button", { name: /^Name / }).click();
+  await page.getByRole("textbox", { name: "Your name" }).fill("Marieke Smit");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+
+  await expect(page.getByRole("textbox", { name: "Your name" })).toHaveValue("Marieke Smit");
+});

@@ -126,6 +126,21 @@ test("a withdrawn invitation leaves the team list", async ({ organisation, openP
   await expect(page.getByRole("heading", { name: "It's just you so far" })).toBeVisible();
 });
 
+test("closing a started invitation asks before discarding it", async ({
+  organisation,
+  openPhone,
+}) => {
+  const { page } = await openPhone(organisation.admin);
+  await openMoreEntry(page, "Team");
+  await page.getByRole("button", { name: "Invite someone" }).click();
+  await page.getByLabel("E-mail address").fill("noor@");
+
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+
+  await expect(page.getByLabel("E-mail address")).toHaveValue("noor@");
+});
+
 test("inviting an active member shows an error at the field", async ({
   organisation,
   openPhone,

@@ -1,9 +1,9 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import omit from "lodash/omit";
-import { useCallback, useState } from "react";
-import { BackHandler } from "react-native";
+import { useState } from "react";
 
 import type { ReportSummary } from "@/domain/report";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { usePermission } from "@/hooks/use-current-member";
 
 export type ReportSelection = {
@@ -22,16 +22,9 @@ export function useReportSelection(): ReportSelection {
   const canTriage = usePermission("schedule_reports");
   const isActive = canTriage && reportsById !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive) return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setReportsById(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  const isFocused = useIsFocused();
+  const stop = () => setReportsById(null);
+  useAndroidBack(isActive && isFocused ? stop : null);
 
   return {
     isActive,
@@ -45,6 +38,6 @@ export function useReportSelection(): ReportSelection {
       ),
     replace: (reports) =>
       setReportsById(Object.fromEntries(reports.map((report) => [report.clientId, report]))),
-    stop: () => setReportsById(null),
+    stop,
   };
 }

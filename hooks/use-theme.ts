@@ -1,18 +1,19 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from "@/constants/colors";
-import { usePreferencesStore } from "@/store/preferences.store";
 
 export type Theme = { colorScheme: "light" | "dark"; colors: Colors };
 
-const LIGHT_THEME: Theme = { colorScheme: "light", colors: LIGHT_COLORS };
-const DARK_THEME: Theme = { colorScheme: "dark", colors: DARK_COLORS };
+export const THEMES: Record<Theme["colorScheme"], Theme> = {
+  light: { colorScheme: "light", colors: LIGHT_COLORS },
+  dark: { colorScheme: "dark", colors: DARK_COLORS },
+};
+
+export const ThemeContext = createContext(THEMES.light);
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme();
-  const preference = usePreferencesStore((state) => state.theme);
-  const colorScheme = preference === "system" ? systemScheme : preference;
-  return colorScheme === "dark" ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet for each scheme once, and returns the hook that selects the current one. */

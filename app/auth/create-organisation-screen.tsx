@@ -6,6 +6,7 @@ import { CountryField } from "@/components/auth/country-field";
 import { OnboardingActions } from "@/components/auth/onboarding-actions";
 import { OnboardingHeader } from "@/components/auth/onboarding-header";
 import { Button } from "@/components/ui/button";
+import { DiscardGuard } from "@/components/ui/discard-guard";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { StackHeader } from "@/components/ui/header";
@@ -21,7 +22,7 @@ export function CreateOrganisationScreen() {
   const t = useTranslation();
   const { regionCode } = useDevice().system.getLocale();
   const creation = useCreateOrganisation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createNewOrganisationSchema(t)),
     defaultValues: {
       name: "",
@@ -70,6 +71,7 @@ export function CreateOrganisationScreen() {
         enterKeyHint="done"
       />
       {isFirstScreen && <OnboardingActions />}
+      <DiscardGuard hasUnsavedInput={formState.isDirty} />
     </ScrollScreen>
   );
 }

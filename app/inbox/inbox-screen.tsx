@@ -46,26 +46,27 @@ export function InboxScreen({ navigation }: MemberScreenProps<"Inbox">) {
       </StackHeader>
       <View style={styles.content}>
         <QueryContent query={inbox}>
-          {(items) => (
-            <FlashList
-              data={items}
-              keyExtractor={(item) => String(item.id)}
-              renderItem={({ item }) => <InboxRow item={item} onPress={() => openItem(item)} />}
-              onEndReached={loadNextPage}
-              // Otherwise a new item is inserted above the visible area.
-              maintainVisibleContentPosition={{ disabled: true }}
-              refreshControl={<PullToRefresh onRefresh={inbox.refetch} />}
-              showsVerticalScrollIndicator={false}
-              contentContainerStyle={{ paddingBottom: bottom + SPACING.list }}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="notifications-outline"
-                  title={t("inbox.emptyTitle")}
-                  description={t("inbox.emptyDescription")}
-                />
-              }
-            />
-          )}
+          {(items) =>
+            items.length === 0 ? (
+              <EmptyState
+                icon="notifications-outline"
+                title={t("inbox.emptyTitle")}
+                description={t("inbox.emptyDescription")}
+              />
+            ) : (
+              <FlashList
+                data={items}
+                keyExtractor={(item) => String(item.id)}
+                renderItem={({ item }) => <InboxRow item={item} onPress={() => openItem(item)} />}
+                onEndReached={loadNextPage}
+                // Otherwise a new item is inserted above the visible area.
+                maintainVisibleContentPosition={{ disabled: true }}
+                refreshControl={<PullToRefresh onRefresh={inbox.refetch} />}
+                showsVerticalScrollIndicator={false}
+                contentContainerStyle={{ paddingBottom: bottom + SPACING.list }}
+              />
+            )
+          }
         </QueryContent>
       </View>
     </Screen>

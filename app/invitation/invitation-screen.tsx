@@ -5,6 +5,7 @@ import { ErrorState } from "@/components/ui/error-state";
 import { StackHeader } from "@/components/ui/header";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Skeleton } from "@/components/ui/skeleton";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { useInvitationPreview } from "@/hooks/use-invitation-link";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -18,6 +19,8 @@ const REFUSALS = [
 export function InvitationScreen({ token, onClose }: { token: string; onClose: () => void }) {
   const t = useTranslation();
   const { data: preview, error, refetch } = useInvitationPreview(token);
+  // This screen is outside every navigator, where the back button would close the app.
+  useAndroidBack(onClose);
   const refusal = REFUSALS.find(({ code }) => hasErrorCode(error, code));
   const header = <StackHeader title={t("team.join.title")} isModal onBack={onClose} />;
 

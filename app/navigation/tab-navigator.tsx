@@ -20,6 +20,13 @@ import { useTranslation } from "@/hooks/use-translation";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 60;
+// Wider than the padded tab, so that "Dashboard" fits one of five tabs at 320 dp.
+const TAB_LABEL_STYLE = {
+  ...TEXT_STYLES.caption,
+  letterSpacing: -0.3,
+  maxWidth: 96,
+  marginHorizontal: -10,
+};
 const TAB_APPEARANCE = {
   Dashboard: { icon: "grid", label: "common.tab.dashboard" },
   Reports: { icon: "document-text", label: "common.tab.reports" },
@@ -50,9 +57,9 @@ export function TabNavigator() {
       ),
       tabBarInactiveTintColor: colors.textSecondary,
       tabBarLabelPosition: "below-icon",
-      tabBarLabelStyle: { ...TEXT_STYLES.caption, letterSpacing: -0.3, marginHorizontal: -6 },
+      tabBarLabelStyle: TAB_LABEL_STYLE,
       tabBarAllowFontScaling: false,
-      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+      tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, paddingHorizontal: 4 },
     };
   }
 

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { type DefaultValues, useForm } from "react-hook-form";
 
@@ -9,7 +8,7 @@ import { ProjectFormFields } from "@/components/projects/project-form-fields";
 import { ProjectStatusField } from "@/components/projects/project-status-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { DiscardGuard } from "@/components/ui/discard-guard";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { StackHeader } from "@/components/ui/header";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -41,10 +40,7 @@ export function ProjectEditorScreen({ navigation, route }: MemberScreenProps<"Pr
     defaultValues: original ?? NEW_PROJECT,
   });
 
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(formState.isDirty && !savedProject, ({ data }) => setBlockedAction(data.action));
-
-  // In an effect, because the guard above is lifted only by the render that follows the save.
+  // In an effect, because `DiscardGuard` is lifted only by the render that follows the save.
   useEffect(() => {
     if (savedProject) navigation.popTo("ProjectDetail", { projectId: savedProject.id });
   }, [navigation, savedProject]);
@@ -79,19 +75,7 @@ export function ProjectEditorScreen({ navigation, route }: MemberScreenProps<"Pr
       {!isOnline && <Banner icon="cloud-offline-outline" message={t("projects.editor.offline")} />}
       {original && <ProjectStatusField control={control} project={original} />}
       <ProjectFormFields control={control} />
-      {blockedAction && (
-        <ConfirmSheet
-          title={t("editor.discard.editTitle")}
-          description={t("projects.editor.discardDescription")}
-          confirmLabel={t("common.discard")}
-          cancelLabel={t("editor.discard.keepEditing")}
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !savedProject} />
     </ScrollScreen>
   );
 }

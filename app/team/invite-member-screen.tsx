@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { useController, useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -6,6 +7,7 @@ import { hasErrorCode } from "@/api/api-error";
 import type { MemberScreenProps } from "@/app/navigation/routes";
 import { RoleList } from "@/components/team/role-list";
 import { Button } from "@/components/ui/button";
+import { DiscardGuard } from "@/components/ui/discard-guard";
 import { ErrorBanner } from "@/components/ui/error-banner";
 import { Field } from "@/components/ui/field";
 import { FormTextField } from "@/components/ui/form-text-field";
@@ -23,11 +25,16 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
   const { showSuccess } = useToast();
   const getErrorMessage = useErrorMessage();
   const creation = useCreateInvitation();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ email: createEmailSchema(t), role: z.enum(RULES.roles) })),
     defaultValues: { email: "", role: "field" as const },
   });
   const role = useController({ control, name: "role" });
+
+  // In an effect, because `DiscardGuard` is lifted only by the render that follows the save.
+  useEffect(() => {
+    if (creation.isSuccess) navigation.goBack();
+  }, [navigation, creation.isSuccess]);
 
   function showAddressError(message: string): void {
     creation.reset();
@@ -36,10 +43,7 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
 
   const submitForm = handleSubmit((values) =>
     creation.mutate(values, {
-      onSuccess: (invitation) => {
-        showSuccess(t("team.invite.sent", { email: invitation.email }));
-        navigation.goBack();
-      },
+      onSuccess: (invitation) => showSuccess(t("team.invite.sent", { email: invitation.email })),
       onError: (error) => {
         if (hasErrorCode(error, "validation_failed")) showAddressError(t("auth.validation.email"));
         else if (hasErrorCode(error, "already_member", "member_disabled")) {
@@ -79,6 +83,7 @@ export function InviteMemberScreen({ navigation }: MemberScreenProps<"InviteMemb
       <Field label={t("team.role.title")}>
         <RoleList value={role.field.value} onChange={role.field.onChange} />
       </Field>
+      <DiscardGuard hasUnsavedInput={formState.isDirty && !creation.isSuccess} />
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ComponentProps } from "react";
+import { type ComponentProps, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
@@ -25,16 +25,32 @@ type DisplayNameSheetProps = {
 
 export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameSheetProps) {
   const t = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ displayName: createNameSchema(t) })),
     defaultValues: { displayName: initialName },
   });
   const submitForm = handleSubmit(({ displayName }) => props.onSubmit(displayName));
 
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  // The question takes over this sheet: iOS cannot dismiss two stacked modals at once.
+  if (isDiscarding) {
+    const keepEditing = () => setIsDiscarding(false);
+    return (
+      <Sheet
+        title={t("editor.discard.editTitle")}
+        description={t("common.discardDescription")}
+        onClose={keepEditing}
+      >
+        <Button label={t("common.discard")} variant="destructive" onPress={props.onClose} />
+        <Button label={t("editor.discard.keepEditing")} variant="secondary" onPress={keepEditing} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={props.title}
-      onClose={props.onClose}
+      onClose={formState.isDirty ? () => setIsDiscarding(true) : props.onClose}
       footer={<Button label={props.submitLabel} isLoading={props.isSaving} onPress={submitForm} />}
     >
       <ErrorBanner error={props.saveError} />

@@ -31,7 +31,7 @@ export function SignInHero() {
     <View style={[styles.hero, { minHeight, paddingTop: top + SPACING.screen }]}>
       {minHeight >= MIN_HEIGHT_FOR_ROAD && <Road />}
       <View style={styles.brand}>
-        <Image alt="" source={require("@/assets/icon.png")} style={styles.logo} />
+        <Image accessibilityLabel="" source={require("@/assets/icon.png")} style={styles.logo} />
         <Text variant="title" color={INK.text} allowFontScaling={false} style={styles.name}>
           Berm
         </Text>

@@ -1,3 +1,5 @@
+import upperFirst from "lodash/upperFirst";
+
 import type { Dashboard } from "@/api/dashboard";
 import { Button } from "@/components/ui/button";
 import { HeroCard } from "@/components/ui/hero-card";
@@ -45,7 +47,9 @@ export function NextTaskCard({ dashboard, onOpen }: NextTaskCardProps) {
     <HeroCard
       overline={t(canAct ? "dashboard.task.overline" : "dashboard.task.viewerOverline")}
       title={title}
-      description={kind === "triage" ? describeTriage() : t(`dashboard.task.${kind}.description`)}
+      description={
+        kind === "triage" ? upperFirst(describeTriage()) : t(`dashboard.task.${kind}.description`)
+      }
     >
       <Button
         label={t(`dashboard.task.${kind}.action`)}

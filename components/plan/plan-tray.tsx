@@ -13,6 +13,7 @@ import type { Report } from "@/domain/report";
 import { PLAN_QUEUES } from "@/domain/week-plan";
 import { useFormatters } from "@/hooks/use-formatters";
 import { useReportCount, useReportSummaries } from "@/hooks/use-report-list";
+import { useOutboxState } from "@/hooks/use-sync-status";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -38,6 +39,10 @@ export function PlanTray({ selectedReport, onSelect }: PlanTrayProps) {
   const reportCount = useReportCount(PLAN_QUEUES.unplanned).data ?? 0;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
+  const hasSynced = useOutboxState((state) => state.lastSyncedAt !== null);
+
+  // Before the first download, an empty queue does not mean that everything is planned.
+  if (!hasSynced && reportCount === 0) return null;
   if (selectedReport) {
     return (
       <View style={[styles.tray, { paddingBottom }]}>

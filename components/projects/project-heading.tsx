@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   texts: { flex: 1, gap: 1 },
   titleRow: { flexDirection: "row", alignItems: "center", gap: 6 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -40,6 +40,12 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
   const photo = photos[index];
   if (!photo) return null;
 
+  // In two frames: iOS cannot dismiss two stacked modals at once.
+  function closeAfterRemoval(): void {
+    setIsRemoving(false);
+    requestAnimationFrame(onClose);
+  }
+
   const renderPhoto = (item: ReportPhoto) => (
     <PhotoImage
       photo={item}
@@ -107,7 +113,7 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
           <PhotoRemovalSheet
             reportClientId={report.clientId}
             photoClientId={photo.clientId}
-            onRemoved={onClose}
+            onRemoved={closeAfterRemoval}
             onClose={() => setIsRemoving(false)}
           />
         )}

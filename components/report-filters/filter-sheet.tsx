@@ -104,6 +104,6 @@ function InlineDimension({ dimension }: { dimension: FilterDimension }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: SPACING.list },
-  button: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.list },
+  button: { flexGrow: 1 },
 });

@@ -7,14 +7,24 @@ import type { Priority } from "@/domain/types";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
-export function PriorityLabel({ priority }: { priority: Priority }) {
+type PriorityLabelProps = { priority: Priority; isGlyphOnly?: boolean };
+
+export function PriorityLabel({ priority, isGlyphOnly }: PriorityLabelProps) {
   const t = useTranslation();
   const color = useTheme().colors.priorityText[priority];
+  const label = t(`common.priority.${priority}`);
+  if (isGlyphOnly) {
+    return (
+      <View role="img" aria-label={label} style={styles.label}>
+        <Icon name={PRIORITY_ICONS[priority]} size={18} color={color} />
+      </View>
+    );
+  }
   return (
     <View style={styles.label}>
       <Icon name={PRIORITY_ICONS[priority]} size={14} color={color} />
       <Text variant="metaStrong" color={color}>
-        {t(`common.priority.${priority}`)}
+        {label}
       </Text>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { PriorityLabel } from "@/components/reports/priority-label";
 import { formatReportNumber, useDueLabel } from "@/components/reports/report-labels";
@@ -7,11 +7,12 @@ import { ReportThumbnail } from "@/components/reports/report-thumbnail";
 import { StatusBadge } from "@/components/reports/status-badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { NARROW_WIDTH, SPACING } from "@/constants/layout";
+import { SPACING } from "@/constants/layout";
 import { getDistanceM } from "@/domain/geo";
 import type { ReportSummary } from "@/domain/report";
 import type { Coordinates } from "@/domain/types";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useProjectNames } from "@/hooks/use-projects";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -28,7 +29,7 @@ export function ReportSummaryView({ report, origin, thumbnailOverlay }: ReportSu
   const t = useTranslation();
   const getProjectName = useProjectNames();
   const { formatDistance } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const distance = origin ? `${formatDistance(getDistanceM(origin, report))} · ` : "";
   return (
     <View style={styles.summary}>
@@ -42,7 +43,7 @@ export function ReportSummaryView({ report, origin, thumbnailOverlay }: ReportSu
             {formatReportNumber(t, report.number)}
           </Text>
           <View style={styles.priority}>
-            <PriorityLabel priority={report.priority} />
+            <PriorityLabel priority={report.priority} isGlyphOnly={isNarrow} />
           </View>
           <StatusBadge status={report.status} />
         </View>

@@ -64,7 +64,7 @@ export function DateSheet({ title, value, onChange, onClose, ...props }: DateShe
               <ListRow
                 key={label}
                 title={label}
-                value={formatDate(date, "EEE d MMM")}
+                value={formatDate(date, "EEEE d MMM")}
                 trailing={null}
                 onPress={() => selectDate(date)}
               />

@@ -85,6 +85,9 @@ export function ListRow({ icon, onPress, isDestructive, role = "button", ...prop
   );
 }
 
+// react-native-web reads the second, and otherwise draws a teal thumb.
+const THUMB_COLORS = { thumbColor: INK.text, activeThumbColor: INK.text };
+
 type SwitchRowProps = Pick<ListRowProps, "title" | "description" | "icon" | "tint"> & {
   isOn: boolean;
   isDisabled?: boolean;
@@ -100,7 +103,7 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRow
       disabled={isDisabled}
       onValueChange={onChange}
       hitSlop={12}
-      thumbColor={INK.text}
+      {...THUMB_COLORS}
       trackColor={{ false: colors.inputBorder, true: colors.primary }}
     />
   );

@@ -6,13 +6,16 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { DARK_COLORS, INK } from "@/constants/colors";
-import { FLOATING_SHADOW, RADII, SPACING, TOUCH_TARGET } from "@/constants/layout";
+import { FLOATING_SHADOW, PRIMARY_ACTION_HEIGHT, RADII, SPACING } from "@/constants/layout";
 
-function createToastRenderer(icon: IconName, iconColor: string, width: "narrow" | "wide" = "wide") {
+/** The toast floats below the header, whose buttons stay reachable. */
+const HEADER_CLEARANCE = 76;
+
+function createToastRenderer(icon: IconName, iconColor: string) {
   return function renderToast({ text1, isVisible, hide }: ToastConfigParams<unknown>) {
     if (!isVisible) return null;
     return (
-      <Touchable role="alert" onPress={() => hide()} style={[styles.toast, styles[width]]}>
+      <Touchable role="alert" onPress={() => hide()} style={styles.toast}>
         <Icon name={icon} size={22} color={iconColor} />
         <Text variant="control" color={INK.text} style={styles.message}>
           {text1}
@@ -23,29 +26,30 @@ function createToastRenderer(icon: IconName, iconColor: string, width: "narrow" 
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: createToastRenderer("checkmark-circle", INK.accent, "narrow"),
+  success: createToastRenderer("checkmark-circle", INK.accent),
   info: createToastRenderer("information-circle", DARK_COLORS.warning),
   error: createToastRenderer("alert-circle", DARK_COLORS.error),
 };
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 12} />;
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
-    minHeight: TOUCH_TARGET,
+    minHeight: PRIMARY_ACTION_HEIGHT,
+    alignSelf: "stretch",
+    marginHorizontal: SPACING.screen,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.list,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.list,
     borderRadius: RADII.hero,
+    borderWidth: 1,
+    borderColor: DARK_COLORS.inputBorder,
     backgroundColor: DARK_COLORS.inset,
     boxShadow: FLOATING_SHADOW,
   },
-  // A short confirmation leaves the header's outer buttons reachable; a sentence needs the width.
-  narrow: { marginHorizontal: SPACING.screen + TOUCH_TARGET + 4 },
-  wide: { marginHorizontal: SPACING.screen },
   message: { flexShrink: 1 },
 });

@@ -6,13 +6,20 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { useDevice } from "@/hooks/use-device";
+
 export type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role, a pressed state and a disabled state. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ role = "button", style, disabled, onPress, ...props }: TouchableProps) {
+  const { system } = useDevice();
   return (
     <Pressable
-      role="button"
+      role={role}
+      onPress={(event) => {
+        if (role === "radio" || role === "checkbox") system.playHaptic("selection");
+        onPress?.(event);
+      }}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -25,6 +25,8 @@ export const system: SystemService = {
     systemCalls.directions.push({ lat, lng });
     console.info(`A phone would open its maps app at ${lat}, ${lng}`);
   },
+  hideSplashScreen: () => {},
+  setTheme: () => {},
   playHaptic: () => {},
   onLink: openedLinks.subscribe,
 };

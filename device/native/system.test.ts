@@ -1,6 +1,6 @@
 import * as Linking from "expo-linking";
 import { getLocales, type Locale } from "expo-localization";
-import { AppState, Platform } from "react-native";
+import { Appearance, AppState, Platform } from "react-native";
 
 import { createSystem } from "@/device/native/system";
 
@@ -33,6 +33,17 @@ test("reads the locale again when the user returns from the settings", () => {
   jest.mocked(AppState.addEventListener).mock.lastCall?.[1]("active");
 
   expect(system.getLocale().languageCode).toBe("nl");
+});
+
+test.each([
+  ["dark", "dark"],
+  ["system", "unspecified"],
+] as const)("applies the %s theme to native controls", (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+  createSystem().setTheme(theme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 test("delivers the link that launched the app once", () => {

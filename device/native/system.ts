@@ -2,7 +2,8 @@ import { randomUUID } from "expo-crypto";
 import * as Haptics from "expo-haptics";
 import * as Linking from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
-import { AppState, Platform } from "react-native";
+import * as SplashScreen from "expo-splash-screen";
+import { Appearance, AppState, Platform } from "react-native";
 
 import type { DeviceLocale, SystemService } from "@/device/system";
 import type { Coordinates } from "@/domain/types";
@@ -33,6 +34,8 @@ function getDirectionsUrl({ lat, lng }: Coordinates, label: string): string {
 }
 
 export function createSystem(): SystemService {
+  // Otherwise the splash screen gives way to a blank root view while the session loads.
+  void SplashScreen.preventAutoHideAsync();
   let isLaunchLinkHandled = false;
   // Every translated component asks for the locale, and reading it takes two native calls.
   let locale = readLocale();
@@ -45,6 +48,8 @@ export function createSystem(): SystemService {
     openDirections: async (destination, label) => {
       await Linking.openURL(getDirectionsUrl(destination, label));
     },
+    hideSplashScreen: SplashScreen.hide,
+    setTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
     playHaptic: (kind) => void HAPTICS[kind](),
     onLink: (handler) => {
       const subscription = Linking.addEventListener("url", ({ url }) => handler(url));

@@ -42,7 +42,7 @@ test("import", async ({ openApp, organisation }) => {
   await app.waitForText("imports.questions.dayFirst");
   await app.capture("imports-question");
   await app.page.getByRole("radio", { name: app.t("imports.questions.dayFirst") }).click();
-  const confirmation = app.t("imports.preview.confirm", { count: 3, total: 3 });
+  const confirmation = app.t("imports.preview.confirm", { count: 3, formattedCount: 3 });
   await app.page.getByRole("button", { name: confirmation }).click({ trial: true });
   await app.capture("imports-preview", 3);
   await app.tapNamed(confirmation);

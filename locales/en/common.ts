@@ -6,6 +6,7 @@ export const common = {
   save: "Save",
   retry: "Retry",
   discard: "Discard",
+  discardDescription: "What you entered here will not be saved.",
   openSettings: "Open settings",
   navigate: "Navigate",
   loading: "Loading",

@@ -56,7 +56,6 @@ export const projects = {
     offline: "You are offline. Saving a project needs a connection.",
     create: "Create project",
     saved: "Project saved",
-    discardDescription: "What you entered here will not be saved.",
     codeRequired: "Enter a code.",
     endBeforeStart: "The end date cannot be before the start date.",
   },

@@ -4,7 +4,7 @@ export const dashboard: typeof source = {
   empty: {
     description: "Vanaf de eerste melding zie je hier cijfers, grafieken en activiteit.",
     invite: "Je team uitnodigen",
-    import: "Importeren uit een spreadsheet",
+    import: "Spreadsheet importeren",
   },
   task: {
     overline: "Dit wacht op jou",
@@ -33,7 +33,10 @@ export const dashboard: typeof source = {
     none: {
       overline: "Op schema",
       title: "Geen achterstand",
-      description: { one: "1 klus gereed deze week", other: "%{formattedCount} klussen gereed deze week" },
+      description: {
+        one: "1 klus gereed deze week",
+        other: "%{formattedCount} klussen gereed deze week",
+      },
     },
   },
   counter: {

@@ -93,7 +93,7 @@ export const imports: typeof source = {
     map: "Kaart van de rijen in het bestand",
     sample: "De kaart toont een steekproef van %{sampleSize} rijen, met de buitenste erbij.",
     examples: "Voorbeelden",
-    confirm: { one: "Importeer 1 melding", other: "Importeer %{formattedCount} meldingen" },
+    confirm: { one: "1 melding importeren", other: "%{formattedCount} meldingen importeren" },
   },
   result: {
     overline: "Import voltooid",
