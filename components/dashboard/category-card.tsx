@@ -6,6 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/constants/layout";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeFont } from "@/hooks/use-has-large-font";
 import { useTheme } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -17,9 +18,10 @@ export function CategoryCard({ categories }: Pick<Dashboard, "categories">) {
   const t = useTranslation();
   const { colors } = useTheme();
   const { formatNumber } = useFormatters();
+  const hasLargeFont = useHasLargeFont();
   const largestCount = Math.max(...categories.map(({ reportCount }) => reportCount));
   // One width for all values gives all bars the same scale.
-  const valueWidth = formatNumber(largestCount).length * 10;
+  const valueWidth = formatNumber(largestCount).length * (hasLargeFont ? 20 : 10);
 
   return (
     <Card title={t("dashboard.categories")}>
@@ -35,7 +37,7 @@ export function CategoryCard({ categories }: Pick<Dashboard, "categories">) {
             aria-label={`${label}: ${value}`}
             style={styles.row}
           >
-            <Text variant="detail" style={styles.label}>
+            <Text variant="detail" style={[styles.label, hasLargeFont && styles.fullLine]}>
               {label}
             </Text>
             <View style={styles.bar}>
@@ -56,8 +58,9 @@ export function CategoryCard({ categories }: Pick<Dashboard, "categories">) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.inline },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.inline },
   label: { width: "47%", minWidth: 130 },
+  fullLine: { width: "100%" },
   bar: { flex: 1 },
   value: { textAlign: "right" },
 });

@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import type { TintName } from "@/constants/colors";
 import type { ProjectStatus } from "@/domain/project";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeFont } from "@/hooks/use-has-large-font";
 import { useTranslation } from "@/hooks/use-translation";
 
 export const PROJECT_STATUS_TINTS: Record<ProjectStatus, TintName> = {
@@ -27,15 +28,18 @@ function usePeriodLabel({ startDate, endDate }: Project): string | null {
 /** The name, code, period and progress, for the top of a card. */
 export function ProjectHeading({ project }: { project: Project }) {
   const t = useTranslation();
+  const hasLargeFont = useHasLargeFont();
   const period = usePeriodLabel(project);
   return (
     <>
       <View style={styles.row}>
-        <IconTile
-          icon={CATEGORY_ICONS[project.category]}
-          tint={PROJECT_STATUS_TINTS[project.status]}
-          size={46}
-        />
+        {!hasLargeFont && (
+          <IconTile
+            icon={CATEGORY_ICONS[project.category]}
+            tint={PROJECT_STATUS_TINTS[project.status]}
+            size={46}
+          />
+        )}
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Text variant="rowTitle" style={styles.name}>

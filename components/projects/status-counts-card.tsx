@@ -13,6 +13,7 @@ import { countProjectReports } from "@/domain/project";
 import type { ReportFilter } from "@/domain/report-filter";
 import { RULES } from "@/generated/rules";
 import { useFormatters } from "@/hooks/use-formatters";
+import { useHasLargeFont } from "@/hooks/use-has-large-font";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useTranslation } from "@/hooks/use-translation";
 
@@ -32,6 +33,7 @@ export function StatusCountsCard({ project, onOpen }: StatusCountsCardProps) {
   const t = useTranslation();
   const styles = useStyles();
   const { formatNumber } = useFormatters();
+  const hasLargeFont = useHasLargeFont();
   const projectIds = [project.id];
 
   if (countProjectReports(project) === 0) {
@@ -70,7 +72,7 @@ export function StatusCountsCard({ project, onOpen }: StatusCountsCardProps) {
             key={label}
             aria-label={`${label}: ${formatNumber(count)}`}
             onPress={() => onOpen(filter, `${project.code} · ${label}`)}
-            style={styles.tile}
+            style={[styles.tile, hasLargeFont && styles.fullLine]}
           >
             <View style={styles.valueRow}>
               <Text variant="heading">{formatNumber(count)}</Text>
@@ -97,5 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.button,
     backgroundColor: colors.inset,
   },
+  fullLine: { flexBasis: "100%" },
   valueRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 }));

@@ -4,6 +4,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text, type Tone } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING } from "@/constants/layout";
+import { useHasLargeFont } from "@/hooks/use-has-large-font";
 import { createThemedStyles } from "@/hooks/use-theme";
 
 type ValueTileProps = {
@@ -16,6 +17,7 @@ type ValueTileProps = {
 
 export function ValueTile({ label, value, tone, onPress }: ValueTileProps) {
   const styles = useStyles();
+  const tileStyle = [styles.tile, useHasLargeFont() && styles.fullLine];
   const content = (
     <>
       <View style={styles.labelRow}>
@@ -29,9 +31,9 @@ export function ValueTile({ label, value, tone, onPress }: ValueTileProps) {
       </Text>
     </>
   );
-  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  if (!onPress) return <View style={tileStyle}>{content}</View>;
   return (
-    <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={styles.tile}>
+    <Touchable aria-label={`${label}: ${value}`} onPress={() => onPress()} style={tileStyle}>
       {content}
     </Touchable>
   );
@@ -47,6 +49,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.inset,
   },
+  fullLine: { flexBasis: "100%" },
   labelRow: { flexDirection: "row", alignItems: "center" },
   label: { flex: 1 },
 }));

@@ -32,12 +32,13 @@ const styles = StyleSheet.create({
   summary: {
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     columnGap: 12,
     marginVertical: -SPACING.list,
     paddingHorizontal: SPACING.screen,
   },
-  count: { flex: 1 },
+  count: { flexGrow: 1 },
   action: {
     flexShrink: 1,
     minWidth: TOUCH_TARGET,

@@ -82,7 +82,7 @@ function AttentionLabel({ report }: { report: ReportSummary }) {
         size={15}
         tone={tone}
       />
-      <Text variant="metaStrong" tone={tone}>
+      <Text variant="metaStrong" tone={tone} style={styles.syncLabel}>
         {t(hasFailed ? "common.syncFailed" : "common.waitingToSync")}
       </Text>
     </View>
@@ -95,5 +95,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.inline },
   priority: { flexGrow: 1 },
   project: { flexGrow: 1, flexShrink: 1, flexBasis: 70 },
-  syncState: { flexDirection: "row", alignItems: "center", gap: 3 },
+  syncLabel: { flexShrink: 1 },
+  syncState: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 3 },
 });

@@ -77,5 +77,5 @@ export function FailedEntryCard({ entry, onNavigate }: FailedEntryCardProps) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.inline },
-  button: { flexGrow: 1, flexBasis: 90 },
+  button: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Colors } from "@/constants/colors";
 import { PRIMARY_ACTION_HEIGHT, RADII, SPACING, TOUCH_TARGET } from "@/constants/layout";
+import { useHasLargeFont } from "@/hooks/use-has-large-font";
 import { useTheme } from "@/hooks/use-theme";
 
 type ButtonVariant = "primary" | "secondary" | "destructive" | "secondaryDestructive" | "plain";
@@ -34,6 +35,7 @@ function getVariantColors(colors: Colors, variant: ButtonVariant) {
 
 export function Button({ label, variant = "primary", icon, isLoading, ...props }: ButtonProps) {
   const { fill, border, content } = getVariantColors(useTheme().colors, variant);
+  const hasLargeFont = useHasLargeFont();
   const minHeight = props.isCompact ? TOUCH_TARGET : PRIMARY_ACTION_HEIGHT;
   return (
     <Touchable
@@ -50,7 +52,7 @@ export function Button({ label, variant = "primary", icon, isLoading, ...props }
       {isLoading ? (
         <ActivityIndicator aria-hidden color={content} />
       ) : (
-        icon && <Icon name={icon} color={content} />
+        icon && !hasLargeFont && <Icon name={icon} color={content} />
       )}
       <Text variant="rowTitle" color={content} style={styles.label}>
         {label}

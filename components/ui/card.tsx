@@ -59,8 +59,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  header: { flexDirection: "row", alignItems: "center", gap: SPACING.inline },
-  title: { flex: 1 },
+  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.inline },
+  title: { flexGrow: 1, flexShrink: 1 },
   action: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

@@ -32,7 +32,13 @@ export function Chip({ label, isSelected = false, role = "button", ...props }: C
       style={[styles.chip, isSelected && styles.selected, props.style]}
     >
       {props.icon && <Icon name={props.icon} size={16} color={color} />}
-      <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="control"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.7}
+        style={styles.label}
+      >
         {label}
       </Text>
       {props.trailingIcon && <Icon name={props.trailingIcon} size={16} color={color} />}

@@ -30,7 +30,13 @@ export function TabHeader({ title, isBusy, children }: HeaderProps) {
         <Text variant="overline" tone="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {organisation.name}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
       </View>

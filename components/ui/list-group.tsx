@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { INK, type TintName } from "@/constants/colors";
 import { RADII, SPACING } from "@/constants/layout";
+import { useHasLargeFont } from "@/hooks/use-has-large-font";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
 /** Rows in one card, with dividers. Each direct child is a row. */
@@ -47,6 +48,7 @@ type ListRowProps = {
 
 export function ListRow({ icon, onPress, isDestructive, role = "button", ...props }: ListRowProps) {
   const styles = useStyles();
+  const hasLargeFont = useHasLargeFont();
   const chevron = onPress && !isDestructive && (
     <Icon name="chevron-forward" size={18} tone="textSecondary" />
   );
@@ -63,8 +65,13 @@ export function ListRow({ icon, onPress, isDestructive, role = "button", ...prop
             {props.description}
           </Text>
         )}
+        {props.value && hasLargeFont && (
+          <Text variant="detail" tone="textSecondary">
+            {props.value}
+          </Text>
+        )}
       </View>
-      {props.value && (
+      {props.value && !hasLargeFont && (
         <Text variant="detail" tone="textSecondary" numberOfLines={2} style={styles.value}>
           {props.value}
         </Text>

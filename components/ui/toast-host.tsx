@@ -17,7 +17,7 @@ function createToastRenderer(icon: IconName, iconColor: string) {
     return (
       <Touchable role="alert" onPress={() => hide()} style={styles.toast}>
         <Icon name={icon} size={22} color={iconColor} />
-        <Text variant="control" color={INK.text} style={styles.message}>
+        <Text variant="control" color={INK.text} maxFontSizeMultiplier={1.5} style={styles.message}>
           {text1}
         </Text>
       </Touchable>

@@ -48,7 +48,7 @@ test("a marker's card, no match and a denied location", async ({ openApp, organi
   await app.tap("common.tab.map", "tab");
   await getMarkers(app.page).click();
   await app.capture("map-card");
-  await app.tap("map.filters");
+  await app.tap("reports.filter.title");
   await app.tap("common.priority.urgent", "checkbox");
   await app.closeSheet();
   await app.capture("map-no-match");

@@ -22,7 +22,7 @@ test("a report through its lifecycle", async ({ openApp, organisation }) => {
 
   await app.tapNamed(app.t("detail.photos.position", { number: 1, total: 2 }));
   await app.capture("detail-gallery");
-  await app.tap("detail.photos.remove");
+  await app.tap("editor.photos.remove");
   await app.capture("detail-photo-removal-sheet");
   await app.closeSheet();
   await app.closeSheet();
