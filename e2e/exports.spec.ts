@@ -57,6 +57,31 @@ test("a Dutch phone gets a Dutch CSV with decimal commas", async ({ organisation
   expect(csv).toMatch(/Nummer;Titel;.*;52,078;5,15;/s);
 });
 
+test("an Excel export is shared as a workbook", async ({ organisation: { admin }, openPhone }) => {
+  await createReport(admin);
+  const { page } = await openPhone(admin);
+  await openMoreEntry(page, "Exports");
+
+  await page.getByRole("radio", { name: /^Excel/ }).click();
+  const download = await shareFile(page, "Export 1 report");
+
+  expect(download.suggestedFilename()).toMatch(/\.xlsx$/);
+  expect(await readText(download)).toContain("xl/workbook.xml");
+});
+
+test("a viewer exports GeoJSON with one point per report", async ({ organisation, openPhone }) => {
+  await createReport(organisation.admin, { lat: 52.078, lng: 5.15 });
+  const { page } = await openPhone(await organisation.addMember("viewer"));
+  await openMoreEntry(page, "Exports");
+
+  await page.getByRole("radio", { name: /^GeoJSON/ }).click();
+  const geoJson = await readText(await shareFile(page, "Export 1 report"));
+
+  expect(JSON.parse(geoJson)).toMatchObject({
+    features: [{ geometry: { type: "Point", coordinates: [5.15, 52.078] } }],
+  });
+});
+
 test("the PDF embeds a report's first photo and its after photo", async ({
   organisation: { admin },
   openPhone,

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { PREVIEW_URL } from "@/e2e/support/environment";
+import { API_URL, PREVIEW_URL } from "@/e2e/support/environment";
 import { expect, test, waitForMail } from "@/e2e/support/fixtures";
 import { getLink } from "@/e2e/support/inbox";
 import type { TestMember } from "@/e2e/support/members";
@@ -98,6 +98,22 @@ test("a link opened offline loads on reconnect", async ({ organisation, openPhon
   await phone.goOnline();
 
   await expect(phone.page.getByText("Join Test Roads")).toBeVisible();
+});
+
+test("a member who has joined shows no cached invitation", async ({ organisation, openPhone }) => {
+  const email = await inviteInspector(organisation.admin);
+  const { page: adminPage, context } = await openPhone(organisation.admin);
+  await openMoreEntry(adminPage, "Team");
+  await adminPage.getByRole("button", { name: email }).click();
+  const resendButton = adminPage.getByRole("button", { name: "Resend invitation" });
+  await expect(resendButton).toBeVisible();
+  await context.route(`${API_URL}/invitations`, (route) => route.abort());
+  const { page } = await openPhone();
+
+  await launchByLink(page, await getAppLink(page, email));
+  await acceptInvitation(page);
+
+  await expect(resendButton).toBeHidden();
 });
 
 test("resending replaces the link", async ({ organisation, openPhone }) => {

@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 
 import { API_URL, PREVIEW_URL } from "@/e2e/support/environment";
 import { expect, test } from "@/e2e/support/fixtures";
-import { addPhoto, createReport, listReports, TEST_COORDINATES } from "@/e2e/support/records";
+import { disableMember } from "@/e2e/support/members";
+import {
+  addPhoto,
+  advanceReport,
+  createReport,
+  listReports,
+  TEST_COORDINATES,
+} from "@/e2e/support/records";
 import { getButton, openReportDetail, sendComment } from "@/e2e/support/report-detail";
 
 test("the gallery opens on the tapped photo and steps to the others", async ({
@@ -156,4 +163,34 @@ test("an unknown report says so", async ({ organisation, openPhone }) => {
   await page.goto(`${PREVIEW_URL}/?push=${randomUUID()}`);
 
   await expect(page.getByRole("heading", { name: "Report not found" })).toBeVisible();
+});
+
+test("the planning sheet names an assignee who was disabled", async ({
+  organisation,
+  openPhone,
+}) => {
+  const { admin } = organisation;
+  const worker = await organisation.addMember("field");
+  const report = await createReport(admin, { assigneeId: worker.id });
+  await advanceReport(admin, report, "inspected");
+  await disableMember(organisation, worker);
+  const { page } = await openReportDetail(await openPhone(admin), report);
+
+  await getButton(page, "Plan work").click();
+
+  await expect(page.getByRole("dialog")).toContainText(worker.displayName);
+});
+
+test("on a Sunday, the due date shortcuts offer Monday once", async ({
+  organisation: { admin },
+  openPhone,
+}) => {
+  const phone = await openPhone(admin);
+  const { page } = phone;
+  await page.clock.install({ time: "2027-01-10T12:00:00Z" });
+  await openReportDetail(phone, await createReport(admin));
+
+  await getButton(page, "Due date: No date").click();
+
+  await expect(page.getByRole("button", { name: "Mon 11 Jan" })).toHaveCount(1);
 });

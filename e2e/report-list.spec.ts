@@ -133,6 +133,26 @@ test("a field worker's day runs from the next job through overdue, today and lat
   ]);
 });
 
+test("the next job can be navigated to after an offline start", async ({
+  organisation,
+  openPhone,
+}) => {
+  const { admin } = organisation;
+  const worker = await organisation.addMember("field");
+  const report = await createReport(admin, { assigneeId: worker.id, lat: 52.1, lng: 5.2 });
+  await advanceReport(admin, report, "planned");
+  const { page, goOffline, restart } = await openPhone(worker);
+  await expect(page.getByText("Your next job")).toBeVisible();
+  await goOffline();
+  await restart();
+
+  await page.getByRole("button", { name: "Navigate" }).click();
+
+  expect(await page.evaluate(() => bermPreview.systemCalls.directions)).toMatchObject([
+    { lat: 52.1, lng: 5.2 },
+  ]);
+});
+
 test("losing the signal shows a banner", async ({ organisation, openPhone }) => {
   const phone = await openPhone(await organisation.addMember("inspector"));
   await phone.goOffline();

@@ -54,7 +54,9 @@ function MemberProfile({ member, onRemoved }: { member: Member; onRemoved: () =>
           onPress={canManage ? () => setIsChangingRole(true) : undefined}
         />
       </ListGroup>
-      {invitation && <InvitationSection invitation={invitation} onRevoked={onRemoved} />}
+      {!hasJoined && invitation && (
+        <InvitationSection invitation={invitation} onRevoked={onRemoved} />
+      )}
       {hasJoined && <AssignedReports member={member} />}
       {hasJoined && canManage && member.id !== user.id && <MemberAccess member={member} />}
       {canManage && isChangingRole && (

@@ -9,6 +9,7 @@ import { Sheet } from "@/components/ui/sheet";
 import type { Report } from "@/domain/report";
 import type { ReportFields } from "@/domain/report-input";
 import type { Transition } from "@/domain/report-access";
+import { useMemberNames } from "@/hooks/use-members";
 import { useReportEdit } from "@/hooks/use-report-edit";
 import { useCreationDate } from "@/hooks/use-report-form";
 import { useTranslation } from "@/hooks/use-translation";
@@ -24,6 +25,7 @@ export function PlanningSheet({ report, transition, onSaved, onClose }: Planning
   const t = useTranslation();
   const creationDate = useCreationDate(report);
   const { selectableAssignees } = useReportOptions();
+  const getMemberName = useMemberNames();
   const edit = useReportEdit(report.clientId);
   // Only what the user chose, so that an untouched field cannot overwrite a colleague's edit.
   const [fields, setFields] = useState<Partial<ReportFields>>({});
@@ -46,6 +48,8 @@ export function PlanningSheet({ report, transition, onSaved, onClose }: Planning
         label={t("common.field.assigneeId")}
         options={selectableAssignees}
         value={assigneeId}
+        // An assignee who was disabled or made a viewer is no option.
+        placeholder={getMemberName(assigneeId)}
         onChange={(value) => setFields({ ...fields, assigneeId: value })}
       />
       <DateField
