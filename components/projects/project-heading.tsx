@@ -1,3 +1,5 @@
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
 import { StyleSheet, View } from "react-native";
 
 import type { Project } from "@/api/projects";
@@ -20,7 +22,10 @@ export const PROJECT_STATUS_TINTS: Record<ProjectStatus, TintName> = {
 function usePeriodLabel({ startDate, endDate }: Project): string | null {
   const t = useTranslation();
   const { formatDate } = useFormatters();
-  if (startDate && endDate) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  if (startDate && endDate) {
+    const pattern = isSameYear(parseISO(startDate), parseISO(endDate)) ? undefined : "d MMM yyyy";
+    return `${formatDate(startDate, pattern)} – ${formatDate(endDate, pattern)}`;
+  }
   if (startDate) return t("projects.from", { date: formatDate(startDate) });
   return endDate && t("projects.until", { date: formatDate(endDate) });
 }

@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     columnGap: 12,
     marginVertical: -SPACING.list,

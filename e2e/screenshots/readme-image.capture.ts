@@ -7,8 +7,8 @@ import { getReportRows } from "@/e2e/support/report-list";
 
 const OUTPUT_PATH = path.join(__dirname, "..", "..", "docs", "images", "overview.png");
 const STYLE = `
-  body { display: flex; gap: 24px; width: max-content; margin: 0; padding: 24px; background: #cbd5e1 }
-  img { border-radius: 22px }`;
+  body { display: flex; gap: 24px; align-items: start; width: max-content; margin: 0; padding: 24px; background: #cbd5e1 }
+  img { width: 338px; border-radius: 22px }`;
 
 test("the README's image", async ({ openApp, browser, locale }) => {
   test.skip(locale !== "en-GB", "The README is in English");
@@ -33,6 +33,7 @@ test("the README's image", async ({ openApp, browser, locale }) => {
   await getMarkers(app.page).first().waitFor();
   await addScreen();
   await app.tap("common.tab.dashboard", "tab");
+  await app.page.emulateMedia({ colorScheme: "dark" });
   await addScreen();
 
   const canvas = await browser.newPage({ isMobile: false });
