@@ -23,6 +23,18 @@ test("does not follow a user who walks on at the same accuracy", () => {
   expect(shouldAdoptFix({ ...FIX, lat: 52.091 }, FIX, NOW)).toBe(false);
 });
 
+test("replaces a cached fix that a less accurate fix rules out", () => {
+  const fix = { ...FIX, lat: 52.091, accuracyM: 30 };
+
+  expect(shouldAdoptFix(fix, { ...FIX, isCached: true }, NOW)).toBe(true);
+});
+
+test("keeps a cached fix that lies within a less accurate fix's radius", () => {
+  const fix = { ...FIX, lat: 52.091, accuracyM: 300 };
+
+  expect(shouldAdoptFix(fix, { ...FIX, isCached: true }, NOW)).toBe(false);
+});
+
 test.each([
   [50, false],
   [51, true],

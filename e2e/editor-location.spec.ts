@@ -34,6 +34,21 @@ test("a fix worse than 50 m warns and still saves", async ({ organisation, openP
   await expect.poll(() => listReports(inspector)).toMatchObject([{ accuracyM: 120 }]);
 });
 
+test("the next report is placed at the next stop", async ({ organisation, openPhone }) => {
+  const inspector = await organisation.addMember("inspector");
+  const { page, context } = await openPhone(inspector);
+  await saveReport(await fillNewReport(page, "Sunken gully"));
+  await context.setGeolocation({ ...POSITION, latitude: 52.083, accuracy: 8 });
+
+  const editor = await fillNewReport(page, "Loose kerb");
+  await expect(editor.pin).toContainText("±8 m");
+  await saveReport(editor);
+
+  await expect
+    .poll(() => listReports(inspector))
+    .toMatchObject([{ title: "Loose kerb", lat: 52.083 }, TEST_COORDINATES]);
+});
+
 test("a better fix replaces a weak one", async ({ organisation, openPhone }) => {
   const { page, context } = await openPhone(await organisation.addMember("inspector"), WEAK_FIX);
   const editor = await fillNewReport(page, "Sunken gully");

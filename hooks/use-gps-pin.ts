@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
 
 import type { LocationFix, LocationPermission } from "@/device/location";
-import { isInaccurate, SETTLING_TIME_MS, shouldAdoptFix } from "@/domain/gps-pin";
+import { type AdoptedFix, isInaccurate, SETTLING_TIME_MS, shouldAdoptFix } from "@/domain/gps-pin";
 import type { PinLocation } from "@/domain/report-form";
 import { useDevice } from "@/hooks/use-device";
 import type { LocationFailure } from "@/hooks/use-location";
@@ -19,14 +19,15 @@ export function useGpsPin(isEnabled: boolean, onMove: (location: PinLocation) =>
   const [isTracking, setIsTracking] = useState(isEnabled);
   const [permission, setPermission] = useState<LocationPermission>("undetermined");
   const [hasWatchFailed, setHasWatchFailed] = useState(false);
-  const [adoptedFix, setAdoptedFix] = useState<LocationFix | null>(null);
+  const [adoptedFix, setAdoptedFix] = useState<AdoptedFix | null>(null);
+  const [startTime] = useState(Date.now);
   const [foregroundCount, setForegroundCount] = useState(0);
   const hasAccurateFix = adoptedFix !== null && !isInaccurate(adoptedFix);
 
   const handleFix = useEffectEvent((fix: LocationFix) => {
     setHasWatchFailed(false);
     if (!isTracking || !shouldAdoptFix(fix, adoptedFix, Date.now())) return;
-    setAdoptedFix(fix);
+    setAdoptedFix({ ...fix, isCached: fix.timestamp < startTime });
     onMove({ lat: fix.lat, lng: fix.lng, accuracyM: fix.accuracyM });
   });
 

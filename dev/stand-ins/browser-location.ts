@@ -9,9 +9,14 @@ const PERMISSION_BY_STATE: Record<PermissionState, LocationPermission> = {
 // Without a cached position, a request made during a watch waits for the next movement.
 const POSITION_OPTIONS: PositionOptions = { timeout: 5000, maximumAge: Infinity };
 
-function toLocationFix({ coords }: GeolocationPosition): LocationFix {
+const CACHED_FIX_AGE_MS = 30_000;
+let lastPositionTime: number | undefined;
+
+function toLocationFix({ coords, timestamp: positionTime }: GeolocationPosition): LocationFix {
   // An emulated position keeps the time at which it was set, and would age into a stale fix.
-  const timestamp = Date.now();
+  // A repeated one is dated like a phone's cached fix instead.
+  const timestamp = Date.now() - (positionTime === lastPositionTime ? CACHED_FIX_AGE_MS : 0);
+  lastPositionTime = positionTime;
   return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy, timestamp };
 }
 
