@@ -21,6 +21,18 @@ test("the token travels in the first message and not in the URL", () => {
   });
 });
 
+test("a socket that opens after its replacement closes without sending the token", () => {
+  session.phone.setOnline(true);
+  const replacedSocket = FakeWebSocket.getLatest();
+  session.phone.setOnline(true);
+  const close = jest.spyOn(replacedSocket, "close");
+
+  replacedSocket.accept();
+
+  expect(replacedSocket.sentMessages).toEqual([]);
+  expect(close).toHaveBeenCalled();
+});
+
 test("a message about reports pulls the feed", async () => {
   session.phone.server.addReport();
 

@@ -44,7 +44,11 @@ export function createLiveClient(api: ApiClient, callbacks: LiveCallbacks): Live
     currentSocket = socket;
     let isSubscribed = false;
 
-    socket.onopen = () => socket.send(JSON.stringify({ accessToken: api.getAccessToken() }));
+    socket.onopen = () => {
+      // React Native on Android ignores `close` while a socket is connecting, and still opens it.
+      if (socket !== currentSocket) return socket.close();
+      socket.send(JSON.stringify({ accessToken: api.getAccessToken() }));
+    };
     socket.onmessage = ({ data }) => {
       if (socket !== currentSocket) return;
       const message: Schemas["LiveMessage"] = JSON.parse(data);
