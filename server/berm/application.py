@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from berm.access_log import install_access_log_redaction
 from berm.body_limits import PayloadTooLargeMiddleware
+from berm.caching import NoStoreMiddleware
 from berm.context import AppContext, Clock, get_system_time
 from berm.database import create_engine
 from berm.delivery.job_queue import JobQueue
@@ -43,6 +44,7 @@ def create_app(settings: Settings, clock: Clock = get_system_time) -> FastAPI:
     app.state.live_hub = LiveHub(app.state.context)
     app.state.feed_slots = asyncio.Semaphore(FEED_SLOT_COUNT)
     app.add_middleware(PayloadTooLargeMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     # Starlette leaves JPEG uncompressed. Higher levels cost much more time for a few percent.
     app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=3)
     register_error_handlers(app)
