@@ -1,9 +1,10 @@
 import { tz } from "@date-fns/tz";
-import { differenceInMinutes, format, isSameDay, isSameYear, parseISO } from "date-fns";
+import { differenceInMinutes, format, isSameYear, parseISO } from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
 import { enGB } from "date-fns/locale/en-GB";
 import { nl } from "date-fns/locale/nl";
 
+import { getDateInZone } from "@/domain/dates";
 import type { IsoDate, IsoInstant } from "@/domain/types";
 import { NUMBER_FORMATS } from "@/locales/number-formats";
 import { type Language, TRANSLATORS } from "@/locales/translate";
@@ -42,7 +43,9 @@ export function createFormatters(language: Language, timeZone: string, now: Date
     },
     formatInstant(instant) {
       const time = format(instant, "HH:mm", zoned);
-      return isSameDay(instant, now, zoned) ? time : `${formatDay(instant)}, ${time}`;
+      // `isSameDay` in a time zone is several times slower with the phone's Intl polyfill.
+      const isToday = getDateInZone(instant, timeZone) === getDateInZone(now, timeZone);
+      return isToday ? time : `${formatDay(instant)}, ${time}`;
     },
     formatAge(instant) {
       const minutes = differenceInMinutes(now, instant);
