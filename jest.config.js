@@ -29,6 +29,7 @@ module.exports = {
       ...shared,
       displayName: "native",
       preset: "jest-expo",
+      setupFiles: ["<rootDir>/dev/testing/jest-native-setup.ts"],
       // supercluster and kdbush are published as ES modules.
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", "(?!(supercluster|kdbush|"),

@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test, waitForMail } from "@/e2e/support/fixtures";
-import { getSignInCode } from "@/e2e/support/inbox";
+import { createEmailAddress, getSignInCode } from "@/e2e/support/inbox";
 import { disableMember } from "@/e2e/support/members";
-import { createEmailAddress, requestCode, signInWithCode } from "@/e2e/support/sign-in";
+import { requestCode, signInWithCode } from "@/e2e/support/sign-in";
 
 async function submitOrganisation(page: Page): Promise<void> {
   await page.getByLabel("Organisation name").fill("Test Roads");

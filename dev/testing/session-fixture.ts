@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import axios from "axios";
+import axios, { type AxiosAdapter } from "axios";
 
 import { createInMemoryServer } from "@/dev/in-memory-server/server";
-import { createFaultyNetwork } from "@/dev/testing/faulty-network";
+import { buildResponse, createFaultyNetwork } from "@/dev/testing/faulty-network";
 import { createMemoryFiles } from "@/dev/testing/memory-files";
 import { createMemorySqlite } from "@/dev/testing/memory-sqlite";
 import type { DeviceServices } from "@/device/device-services";
@@ -21,10 +21,14 @@ function createMemoryStorage(): KeyValueStorage {
   };
 }
 
-/** The real session store on in-memory hardware and the in-memory server. */
-export function createSessionFixture() {
+/** The real session store on in-memory hardware and the in-memory server, or `bodiesByPath`. */
+export function createSessionFixture(bodiesByPath: Record<string, object> = {}) {
   const server = createInMemoryServer();
-  const network = createFaultyNetwork(server.adapter);
+  const answerRequest: AxiosAdapter = async (request) => {
+    const body = bodiesByPath[String(request.url)];
+    return body ? buildResponse(request, 200, body) : server.adapter(request);
+  };
+  const network = createFaultyNetwork(answerRequest);
   axios.defaults.adapter = network.adapter;
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
   let store: SessionStore | undefined;

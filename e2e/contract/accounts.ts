@@ -1,5 +1,5 @@
-import { createEmailAddress, expectRefusal, pollForMail } from "@/e2e/contract/helpers";
-import { getSignInCode } from "@/e2e/support/inbox";
+import { expectRefusal, pollForMail } from "@/e2e/contract/helpers";
+import { createEmailAddress, getSignInCode } from "@/e2e/support/inbox";
 import { createOrganisation, createSignIn, createTestApi } from "@/e2e/support/members";
 import { getData } from "@/e2e/support/records";
 

@@ -1,14 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Schemas } from "@/domain/types";
 import { listMail, type Mail } from "@/e2e/support/inbox";
 
 const POLL_INTERVAL_MS = 100;
-
-export function createEmailAddress(): string {
-  return `${randomUUID()}@example.com`;
-}
 
 /** Waits for the recipient's mail with that zero-based `index`. */
 export async function pollForMail(apiUrl: string, to: string, index = 0): Promise<Mail> {

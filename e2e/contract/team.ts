@@ -1,6 +1,6 @@
 import { parseInvitationToken } from "@/domain/invitation-link";
-import { createEmailAddress, expectRefusal, pollForMail } from "@/e2e/contract/helpers";
-import { getLink } from "@/e2e/support/inbox";
+import { expectRefusal, pollForMail } from "@/e2e/contract/helpers";
+import { createEmailAddress, getLink } from "@/e2e/support/inbox";
 import { createOrganisation, createTestApi, type TestOrganisation } from "@/e2e/support/members";
 import { getData, TEST_COORDINATES } from "@/e2e/support/records";
 

@@ -1,7 +1,13 @@
+import { randomUUID } from "node:crypto";
+
 import axios from "axios";
 
 export type Mail = { to: string; subject: string; text: string };
 export type Push = { tokens: string[]; title: string; body: string; reportId: string | null };
+
+export function createEmailAddress(): string {
+  return `sanne-${randomUUID().slice(0, 8)}@example.com`;
+}
 
 /** Returns the mail that the worker has delivered to `to`, oldest first. */
 export async function listMail(apiUrl: string, to: string): Promise<Mail[]> {

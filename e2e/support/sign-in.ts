@@ -1,14 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
 import { API_URL } from "@/e2e/support/environment";
 import { waitForMail } from "@/e2e/support/fixtures";
 import { getSignInCode, listMail } from "@/e2e/support/inbox";
-
-export function createEmailAddress(): string {
-  return `sanne-${randomUUID().slice(0, 8)}@example.com`;
-}
 
 /** Asks for a code on the sign-in screen, and returns it from the delivered e-mail. */
 export async function requestCode(page: Page, email: string): Promise<string> {
