@@ -5,7 +5,7 @@ import { fetchProjects, type Project } from "@/api/projects";
 import { useMemberSession } from "@/hooks/use-member-session";
 import { useTranslation } from "@/hooks/use-translation";
 
-type ProjectsOptions = Pick<UseQueryOptions, "meta" | "subscribed" | "refetchOnMount">;
+type ProjectsOptions = Pick<UseQueryOptions<Project[]>, "meta" | "subscribed" | "refetchOnMount">;
 
 /** The projects' figures, such as `progress`, may be out of date; see `useProjectsWithFigures`. */
 export function useProjects(options?: ProjectsOptions): UseQueryResult<Project[]> {
