@@ -53,7 +53,7 @@ PUBLIC_ROUTES = [
     Route("GET /.well-known/apple-app-site-association"),
     Route("GET /.well-known/assetlinks.json"),
     Route("POST /auth/code", json={"email": "noor@example.com"}),
-    Route("POST /auth/verify"),
+    Route("POST /auth/verify", json={"email": "noor@example.com"}),
     Route("POST /auth/refresh"),
     Route("POST /auth/passkey/options"),
     Route("POST /auth/passkey/verify", json={"challengeId": "{sign_in_challenge}"}),

@@ -40,6 +40,8 @@ OPERATIONS = [
 ROUTES_BY_NAME = {
     PLACEHOLDER.sub("{}", route.name): route for route in PUBLIC_ROUTES + PROTECTED_ROUTES
 }
+# Their rules are not in the schema, so a generated value is almost never valid.
+UNDESCRIBED_FIELDS = ("email", "country", "from", "to")
 HYPOTHESIS_SETTINGS = hypothesis.settings(
     max_examples=int(os.environ.get("FUZZ_EXAMPLES", 10)),
     database=None,
@@ -64,8 +66,12 @@ def insert_valid_values(case, route, values, random):
     if route.file:
         case.body = overlay_fields(case.body, encode_form(route, values) | {"file": route.file})
     elif route.json:
-        references = {name: item for name, item in route.json.items() if "{" in str(item)}
-        case.body = overlay_fields(case.body, fill_placeholders(references, values))
+        fields = {
+            name: item
+            for name, item in route.json.items()
+            if name in UNDESCRIBED_FIELDS or PLACEHOLDER.search(str(item))
+        }
+        case.body = overlay_fields(case.body, fill_placeholders(fields, values))
 
 
 async def send_case(client, factory, case, random):
