@@ -2,7 +2,6 @@ import type { Coordinates } from "@/domain/types";
 
 export type DeviceLocale = {
   languageCode: string;
-  languageTag: string;
   regionCode: string | null;
   decimalSeparator: string;
   timeZone: string;

@@ -1,9 +1,8 @@
 import { readFile } from "node:fs/promises";
 
 import { expect, test, waitForMail } from "@/e2e/support/fixtures";
-import { getLink } from "@/e2e/support/inbox";
+import { createEmailAddress, getLink } from "@/e2e/support/inbox";
 import { createReport } from "@/e2e/support/records";
-import { createEmailAddress } from "@/e2e/support/sign-in";
 
 const DUTCH_PHONE = { locale: "nl-NL" };
 

@@ -2,10 +2,9 @@ import type { Page } from "@playwright/test";
 
 import { API_URL, PREVIEW_URL } from "@/e2e/support/environment";
 import { expect, test, waitForMail } from "@/e2e/support/fixtures";
-import { getLink } from "@/e2e/support/inbox";
+import { createEmailAddress, getLink } from "@/e2e/support/inbox";
 import type { TestMember } from "@/e2e/support/members";
 import { openMoreEntry } from "@/e2e/support/more-menu";
-import { createEmailAddress } from "@/e2e/support/sign-in";
 
 async function inviteInspector(admin: TestMember): Promise<string> {
   const email = createEmailAddress();

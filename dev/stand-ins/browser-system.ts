@@ -12,7 +12,6 @@ export const system: SystemService = {
     const locale = new Intl.Locale(navigator.language);
     return {
       languageCode: locale.language,
-      languageTag: locale.baseName,
       regionCode: locale.region ?? null,
       decimalSeparator: (1.5).toLocaleString(locale.baseName).includes(",") ? "," : ".",
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,

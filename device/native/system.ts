@@ -19,7 +19,6 @@ function readLocale(): DeviceLocale {
   const [calendar] = getCalendars();
   return {
     languageCode: locale.languageCode ?? "en",
-    languageTag: locale.languageTag,
     regionCode: locale.regionCode,
     decimalSeparator: locale.decimalSeparator ?? ".",
     timeZone: calendar.timeZone ?? "UTC",

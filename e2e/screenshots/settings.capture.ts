@@ -1,5 +1,5 @@
 import { test } from "@/e2e/screenshots/fixtures";
-import { createEmailAddress } from "@/e2e/support/sign-in";
+import { createEmailAddress } from "@/e2e/support/inbox";
 
 test("team", async ({ openApp }) => {
   const app = await openApp("admin");

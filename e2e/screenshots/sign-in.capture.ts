@@ -1,8 +1,7 @@
 import { type App, refuseRequest, test } from "@/e2e/screenshots/fixtures";
 import { API_URL } from "@/e2e/support/environment";
 import { waitForMail } from "@/e2e/support/fixtures";
-import { getLink, getSignInCode } from "@/e2e/support/inbox";
-import { createEmailAddress } from "@/e2e/support/sign-in";
+import { createEmailAddress, getLink, getSignInCode } from "@/e2e/support/inbox";
 
 async function requestCode(app: App, email: string): Promise<void> {
   await app.getControl("auth.email", "textbox").fill(email);
