@@ -1,16 +1,13 @@
 import chunk from "lodash/chunk";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Field, type FieldProps } from "@/components/ui/field";
-
-/** The window width, at the default font scale, that four labels need side by side. */
-const FOUR_COLUMN_MIN_WIDTH = 360;
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 
 /** Radio buttons in four columns, or in two on a narrow phone or with large text. */
 export function ChoiceGrid({ children, ...fieldProps }: FieldProps & { children: ReactElement[] }) {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale >= FOUR_COLUMN_MIN_WIDTH ? 4 : 2;
+  const columnCount = useIsNarrow() ? 2 : 4;
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.grid}>

@@ -1,13 +1,11 @@
-import { type StyleProp, useWindowDimensions, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { getLifecycleAction, isForwardTransition, type LifecycleAction } from "@/domain/lifecycle";
 import type { Transition } from "@/domain/report-access";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useTranslation } from "@/hooks/use-translation";
-
-// On a narrower screen, the label needs the icon's room.
-const MIN_WIDTH_FOR_ICON = 360;
 
 const ACTION_ICONS: Record<LifecycleAction, IconName> = {
   inspect: "eye-outline",
@@ -29,14 +27,15 @@ type TransitionButtonProps = {
 
 export function TransitionButton({ transition, onPress, ...props }: TransitionButtonProps) {
   const t = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen, the label needs the icon's room.
+  const hasIcon = !useIsNarrow();
   const action = getLifecycleAction(transition);
   const backwardVariant = action === "reject" ? "secondaryDestructive" : "secondary";
   return (
     <Button
       {...props}
       label={t(`detail.action.${action}`)}
-      icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? ACTION_ICONS[action] : undefined}
+      icon={hasIcon ? ACTION_ICONS[action] : undefined}
       variant={isForwardTransition(transition) ? "primary" : backwardVariant}
       onPress={() => onPress(transition)}
     />
