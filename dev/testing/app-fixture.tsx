@@ -31,7 +31,9 @@ export async function settle(): Promise<void> {
 
 /** Presses the last match, which is the topmost one when a sheet is open. */
 export async function press(name: string | RegExp, role = "button"): Promise<void> {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  const control = screen.getAllByRole(role, { name }).at(-1);
+  if (!control) throw new Error(`No ${role} is named ${name}`);
+  fireEvent.press(control);
   await settle();
 }
 

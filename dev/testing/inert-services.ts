@@ -45,7 +45,6 @@ export function createInertServices() {
       createUuid: randomUUID,
       getLocale: () => ({
         languageCode: "en",
-        languageTag: "en-GB",
         regionCode: "NL",
         decimalSeparator: ".",
         timeZone: "Europe/Amsterdam",
@@ -53,6 +52,7 @@ export function createInertServices() {
       openSettings: resolveEmpty,
       openDirections: resolveEmpty,
       playHaptic: doNothing,
+      hideSplashScreen: doNothing,
       setTheme: doNothing,
       onLink: () => doNothing,
     },
