@@ -69,11 +69,11 @@ export function ReportDetail({ report }: { report: Report }) {
         <PhotoSection report={report} />
         <ReportHeading report={report} />
         <LifecycleProgress report={report} />
+        <ScheduleTiles report={report} />
+        <LocationCard report={report} />
         {otherTransition && (
           <TransitionButton transition={otherTransition} isCompact onPress={flow.startTransition} />
         )}
-        <ScheduleTiles report={report} />
-        <LocationCard report={report} />
         <ReportReferences report={report} />
         <HistoryCard report={report} />
         <CommentThread report={report} onLayout={handleThreadLayout} />

@@ -8,7 +8,7 @@ import { getReportRows } from "@/e2e/support/report-list";
 const OUTPUT_PATH = path.join(__dirname, "..", "..", "docs", "images", "overview.png");
 const STYLE = `
   body { display: flex; gap: 24px; align-items: start; width: max-content; margin: 0; padding: 24px; background: #cbd5e1 }
-  img { width: 338px; border-radius: 22px }`;
+  img { width: 312px; border-radius: 22px }`;
 
 test("the README's image", async ({ openApp, browser, locale }) => {
   test.skip(locale !== "en-GB", "The README is in English");
