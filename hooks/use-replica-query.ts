@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  replaceEqualDeep,
+  useQuery,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import type { FilterContext } from "@/database/filter-sql";
 import type { SqliteConnection } from "@/device/sqlite";
@@ -20,6 +25,8 @@ type ReplicaQueryOptions<Result> = {
   isEnabled?: boolean;
   /** Shows the previous key's result while the new one loads, so the screen does not flicker. */
   keepsPreviousData?: boolean;
+  /** Returns `next` with the unchanged parts of `previous`; by default arrays match by index. */
+  reusePrevious?: (previous: Result, next: Result) => Result;
 };
 
 /** Reads the local database, and again whenever it changes. It never waits on the network. */
@@ -28,6 +35,7 @@ export function useReplicaQuery<Result>({
   read,
   isEnabled = true,
   keepsPreviousData = true,
+  reusePrevious = replaceEqualDeep,
 }: ReplicaQueryOptions<Result>): UseQueryResult<Result> {
   const { database, replicaQueryClient } = useMemberSession();
   return useQuery(
@@ -40,6 +48,8 @@ export function useReplicaQuery<Result>({
           return read(connection);
         }),
       enabled: isEnabled,
+      structuralSharing: (previous, next) =>
+        previous ? reusePrevious(previous as Result, next as Result) : next,
       placeholderData: keepsPreviousData && isEnabled ? keepPreviousData : undefined,
     },
     replicaQueryClient,

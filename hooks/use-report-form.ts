@@ -20,8 +20,10 @@ export function useCreationDate(report: Report | null): IsoDate {
 }
 
 export function useReportForm(report: Report | null, draft: ReportDraft): ReportForm {
-  const schema = createReportFormSchema(useTranslation(), {
-    creationDate: useCreationDate(report),
+  const t = useTranslation();
+  const creationDate = useCreationDate(report);
+  const schema = createReportFormSchema(t, {
+    creationDate,
     storedDueDate: report?.id ? report.dueDate : null,
     storedPhotoIds: report?.photos.map((photo) => photo.clientId) ?? [],
   });

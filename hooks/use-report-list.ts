@@ -1,4 +1,5 @@
-import { hashKey, type UseQueryResult } from "@tanstack/react-query";
+import { hashKey, replaceEqualDeep, type UseQueryResult } from "@tanstack/react-query";
+import keyBy from "lodash/keyBy";
 import { useState } from "react";
 
 import { countReports, selectSummaries } from "@/database/list-queries";
@@ -21,6 +22,17 @@ export type ReportList = {
   loadNext: () => void;
 };
 
+type ListPage = Pick<ReportList, "reports" | "totalCount">;
+
+/** A new report shifts every index. Matching by id keeps the other rows from rendering again. */
+function reuseUnchangedReports(previous: ListPage, next: ListPage): ListPage {
+  const previousReports = keyBy(previous.reports, (report) => report.clientId);
+  const reports = next.reports.map((report) =>
+    replaceEqualDeep(previousReports[report.clientId], report),
+  );
+  return { ...next, reports };
+}
+
 export function useReportList(filter: ReportFilter, sort: ReportSort): ReportList {
   const context = useFilterContext();
   // The origin is left out, so that a new GPS fix does not reset the scroll position.
@@ -36,6 +48,7 @@ export function useReportList(filter: ReportFilter, sort: ReportSort): ReportLis
       reports: await selectSummaries(connection, context, { filter, sort, limit }),
       totalCount: await countReports(connection, context, filter),
     }),
+    reusePrevious: reuseUnchangedReports,
   });
   const totalCount = data?.totalCount ?? 0;
 

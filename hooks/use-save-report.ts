@@ -39,8 +39,9 @@ export function useSaveReport(report: Report | null, initialValues: ReportFormVa
   const options = { draftKey: getEditorDraftKey(report?.clientId ?? null) };
 
   async function saveNewReport(values: ValidReportForm): Promise<void> {
-    await lastCategory.save(values.category);
     await createReport(toCreationFields(values, canSchedule), values.addedPhotos, options);
+    // Only a default for the next report, so the editor neither waits for it nor fails on it.
+    void Promise.allSettled([lastCategory.save(values.category)]);
     showSuccess(t(isOnline ? "editor.saved" : "editor.savedOffline"));
   }
 

@@ -1,4 +1,5 @@
 import { I18n } from "i18n-js";
+import memoize from "lodash/memoize";
 
 import { en } from "@/locales/en";
 import { nl } from "@/locales/nl";
@@ -24,7 +25,10 @@ const i18n = new I18n({ en, nl });
 
 /** A text that is given `count` may show it with thousands separators, as `formattedCount`. */
 function createTranslator(locale: Language): Translate {
-  return (key, parameters = {}) => {
+  // A map looks up a priority for each of its 500 markers.
+  const translateFixedText = memoize((key: TranslationKey) => i18n.t(key, { locale }));
+  return (key, parameters) => {
+    if (!parameters) return translateFixedText(key);
     const { count } = parameters;
     const formattedCount = typeof count === "number" ? NUMBER_FORMATS[locale].format(count) : count;
     return i18n.t(key, { ...parameters, formattedCount, locale });

@@ -78,6 +78,8 @@ function MountedMap({
     extent ? getRegionOfBounds(extent) : getOrganisationRegion(organisation),
   );
   const [region, setRegion] = useState(initialRegion);
+  // The press handlers read this, so that a pan does not rebuild the element of every marker.
+  const regionRef = useRef(initialRegion);
   const [selection, setSelection] = useState<{ clientId: string; position: Coordinates } | null>(
     null,
   );
@@ -107,8 +109,8 @@ function MountedMap({
 
   function selectMarker({ clientId, lat, lng }: ReportMarker): void {
     setSelection({ clientId, position: { lat, lng } });
-    const couldBeBehindCard = lat < region.lat;
-    if (couldBeBehindCard) animateToRegion({ ...region, lat, lng });
+    const couldBeBehindCard = lat < regionRef.current.lat;
+    if (couldBeBehindCard) animateToRegion({ ...regionRef.current, lat, lng });
   }
 
   const { markers, clustering } = useReportMarkers({
@@ -116,7 +118,7 @@ function MountedMap({
     selectedClientId: selection?.clientId,
     onMarkerPress: selectMarker,
     onCellPress: ({ lat, lng }) =>
-      animateToRegion(scaleRegion({ ...region, lat, lng }, CELL_ZOOM_FACTOR)),
+      animateToRegion(scaleRegion({ ...regionRef.current, lat, lng }, CELL_ZOOM_FACTOR)),
   });
 
   return (
@@ -128,7 +130,10 @@ function MountedMap({
         isInteractive={isInteractive}
         showsUserLocation={isInteractive && isFocused && isLocationPermitted}
         clustering={clustering}
-        onRegionChange={setRegion}
+        onRegionChange={(newRegion) => {
+          regionRef.current = newRegion;
+          setRegion(newRegion);
+        }}
         onPress={() => setSelection(null)}
         style={StyleSheet.absoluteFill}
       >
