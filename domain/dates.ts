@@ -1,5 +1,5 @@
-import { tz } from "@date-fns/tz";
-import { addDays, format, parseISO, startOfWeek } from "date-fns";
+import { tz, tzOffset } from "@date-fns/tz";
+import { addDays, addMinutes, format, parseISO, startOfWeek } from "date-fns";
 
 import type { ReportSummary } from "@/domain/report";
 import { isUnfinished } from "@/domain/report-access";
@@ -7,9 +7,20 @@ import type { IsoDate, IsoInstant } from "@/domain/types";
 
 const ISO_DATE_FORMAT = "yyyy-MM-dd";
 
-/** Returns the calendar date in `timeZone` at `instant`. */
+/**
+ * Returns the calendar date and the `HH:mm` time in `timeZone` at `instant`. It asks for the offset
+ * once: a `TZDate` asks several times, which is slow with the phone's Intl polyfill.
+ */
+export function getZonedTime(
+  instant: Date | IsoInstant,
+  timeZone: string,
+): { date: IsoDate; time: string } {
+  const shifted = addMinutes(instant, tzOffset(timeZone, new Date(instant))).toISOString();
+  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+}
+
 export function getDateInZone(instant: Date | IsoInstant, timeZone: string): IsoDate {
-  return format(new Date(instant), ISO_DATE_FORMAT, { in: tz(timeZone) });
+  return getZonedTime(instant, timeZone).date;
 }
 
 export function getToday(timeZone: string, now: Date = new Date()): IsoDate {

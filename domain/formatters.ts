@@ -1,10 +1,9 @@
-import { tz } from "@date-fns/tz";
 import { differenceInMinutes, format, isSameYear, parseISO } from "date-fns";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
 import { enGB } from "date-fns/locale/en-GB";
 import { nl } from "date-fns/locale/nl";
 
-import { getDateInZone } from "@/domain/dates";
+import { getDateInZone, getZonedTime } from "@/domain/dates";
 import type { IsoDate, IsoInstant } from "@/domain/types";
 import { NUMBER_FORMATS } from "@/locales/number-formats";
 import { type Language, TRANSLATORS } from "@/locales/translate";
@@ -28,24 +27,22 @@ export type Formatters = {
 export function createFormatters(language: Language, timeZone: string, now: Date): Formatters {
   const t = TRANSLATORS[language];
   const locale = DATE_LOCALES[language];
-  const zoned = { locale, in: tz(timeZone) };
   const numberFormat = NUMBER_FORMATS[language];
 
-  const getDayPattern = (date: Date) => (isSameYear(date, now) ? "d MMM" : "d MMM yyyy");
-  const formatDay = (instant: IsoInstant) =>
-    format(instant, getDayPattern(new Date(instant)), zoned);
+  function formatDate(date: IsoDate, pattern?: string): string {
+    const localMidnight = parseISO(date);
+    const dayPattern = isSameYear(localMidnight, now) ? "d MMM" : "d MMM yyyy";
+    return format(localMidnight, pattern ?? dayPattern, { locale });
+  }
+
+  const formatDay = (instant: IsoInstant) => formatDate(getDateInZone(instant, timeZone));
 
   return {
+    formatDate,
     formatDay,
-    formatDate(date, pattern) {
-      const localMidnight = parseISO(date);
-      return format(localMidnight, pattern ?? getDayPattern(localMidnight), { locale });
-    },
     formatInstant(instant) {
-      const time = format(instant, "HH:mm", zoned);
-      // `isSameDay` in a time zone is several times slower with the phone's Intl polyfill.
-      const isToday = getDateInZone(instant, timeZone) === getDateInZone(now, timeZone);
-      return isToday ? time : `${formatDay(instant)}, ${time}`;
+      const { date, time } = getZonedTime(instant, timeZone);
+      return date === getDateInZone(now, timeZone) ? time : `${formatDate(date)}, ${time}`;
     },
     formatAge(instant) {
       const minutes = differenceInMinutes(now, instant);
