@@ -13,4 +13,6 @@ export type PhotoService = {
   /** Writes an upright JPEG at quality 0.8 with a long edge of at most 2048 px, never upscaled. */
   resize: (image: ImageFile) => Promise<ImageFile>;
   crop: (image: ImageFile, rectangle: CropRectangle) => Promise<ImageFile>;
+  /** Deletes the downloaded photos that the image component keeps for offline use. */
+  clearCache: () => Promise<void>;
 };

@@ -38,7 +38,7 @@ export async function openMemberSession(
     reportListStore: createReportListStore(),
     async close() {
       stopSyncTriggers();
-      await Promise.all([memberSync.close(), queryCache.erase()]);
+      await Promise.all([memberSync.close(), queryCache.erase(), device.photos.clearCache()]);
     },
   };
 }

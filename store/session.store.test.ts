@@ -76,6 +76,15 @@ test("a reinstall on iOS starts signed out", async () => {
   expect(reinstalledStore.getState().signIn).toBeNull();
 });
 
+test("signing out deletes the downloaded photos", async () => {
+  const clearCache = jest.spyOn(phone.device.photos, "clearCache");
+  await signIn("sanne");
+
+  await store.getState().signOut();
+
+  expect(clearCache).toHaveBeenCalled();
+});
+
 test("an offline sign-out reaches the server on reconnect", async () => {
   const { api } = await signIn("sanne");
   phone.setOnline(false);

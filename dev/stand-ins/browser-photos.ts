@@ -43,4 +43,6 @@ export const photos: PhotoService = {
   resize: (image) =>
     renderJpeg(image.uri, { ...image, originX: 0, originY: 0 }, getUploadSize(image)),
   crop: (image, rectangle) => renderJpeg(image.uri, rectangle, rectangle),
+  // A page cannot clear the browser's HTTP cache.
+  clearCache: async () => undefined,
 };

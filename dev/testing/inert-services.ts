@@ -26,6 +26,7 @@ export function createInertServices() {
       recoverInterruptedPick: async () => [],
       resize: async (image) => image,
       crop: async (image) => image,
+      clearCache: resolveEmpty,
     },
     createPushGateway: (register) => ({
       requestToken: async () => null,

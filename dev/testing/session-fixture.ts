@@ -41,6 +41,7 @@ export function createSessionFixture(bodiesByPath: Record<string, object> = {}) 
     files: createMemoryFiles(),
     secureStorage: createMemoryStorage(),
     preferences: createMemoryStorage(),
+    photos: { clearCache: async () => undefined },
     system: { createUuid: randomUUID },
     crashReporter: { recordError: () => undefined },
     connectivity: {

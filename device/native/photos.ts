@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -64,4 +65,8 @@ export const photos: PhotoService = {
   },
 
   crop: (image, rectangle) => saveJpeg(ImageManipulator.manipulate(image.uri).crop(rectangle)),
+
+  clearCache: async () => {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
 };
