@@ -11,7 +11,7 @@ test("a Dutch phone gets its sign-in code in a Dutch e-mail", async ({ openPhone
   const { page } = await openPhone(null, DUTCH_PHONE);
 
   await page.getByLabel("E-mailadres van je werk").fill(email);
-  await page.getByRole("button", { name: "Stuur code" }).click();
+  await page.getByRole("button", { name: "Code sturen" }).click();
 
   expect((await waitForMail(email)).subject).toMatch(/^\d{6} is je inlogcode voor Berm$/);
 });
@@ -33,7 +33,7 @@ test("a Dutch phone exports a Dutch PDF", async ({ organisation: { admin }, open
   await page.getByRole("button", { name: /^Exporteren/ }).click();
 
   const download = page.waitForEvent("download");
-  await page.getByRole("button", { name: "Exporteer 1 melding" }).click();
+  await page.getByRole("button", { name: "1 melding exporteren" }).click();
 
   const html = await readFile(await (await download).path(), "utf8");
   expect(html).toMatch(/Meldingenrapport.*Riolering/s);

@@ -52,7 +52,7 @@ test("a Dutch phone gets a Dutch CSV with decimal commas", async ({ organisation
   await page.getByRole("button", { name: /^Exporteren/ }).click();
 
   await page.getByRole("radio", { name: /^CSV/ }).click();
-  const csv = await readText(await shareFile(page, "Exporteer 1 melding"));
+  const csv = await readText(await shareFile(page, "1 melding exporteren"));
 
   expect(csv).toMatch(/Nummer;Titel;.*;52,078;5,15;/s);
 });
