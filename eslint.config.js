@@ -54,7 +54,17 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
+    settings: { "import/internal-regex": "^@/" },
     rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal"],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/consistent-type-imports": "error",
       // tsc checks the same, without parsing every dependency a second time.

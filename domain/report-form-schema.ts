@@ -1,8 +1,8 @@
 import difference from "lodash/difference";
 import { z } from "zod";
 
-import type { LocalPhoto } from "@/domain/report-input";
 import type { PinLocation, ReportFormValues, ValidReportForm } from "@/domain/report-form";
+import type { LocalPhoto } from "@/domain/report-input";
 import { countCodePoints, createTextSchema } from "@/domain/text-rules";
 import type { IsoDate } from "@/domain/types";
 import { RULES } from "@/generated/rules";

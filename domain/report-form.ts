@@ -1,8 +1,8 @@
 import isEqual from "lodash/isEqual";
 
 import type { Report } from "@/domain/report";
-import type { LocalPhoto, ReportFields } from "@/domain/report-input";
 import { getChangedFields } from "@/domain/report-changes";
+import type { LocalPhoto, ReportFields } from "@/domain/report-input";
 import { countCodePoints } from "@/domain/text-rules";
 import type { Category, Coordinates } from "@/domain/types";
 import { RULES } from "@/generated/rules";

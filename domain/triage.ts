@@ -1,9 +1,9 @@
 import pickBy from "lodash/pickBy";
 
 import type { ReportSummary } from "@/domain/report";
-import type { ReportFields } from "@/domain/report-input";
 import { isLocked } from "@/domain/report-access";
 import type { ReportEdit, StatusStep } from "@/domain/report-edit";
+import type { ReportFields } from "@/domain/report-input";
 import type { ReportStatus } from "@/domain/types";
 
 /** The most reports that "select all" takes. */

@@ -1,8 +1,8 @@
 import { focusManager, QueryObserver } from "@tanstack/react-query";
 
 import { FakeWebSocket } from "@/dev/testing/fake-web-socket";
-import { countSessionReports, setUpSyncedSession } from "@/dev/testing/synced-session";
 import { advanceTime, MINUTE_MS, SECOND_MS } from "@/dev/testing/sync-fixture";
+import { countSessionReports, setUpSyncedSession } from "@/dev/testing/synced-session";
 
 let session: Awaited<ReturnType<typeof setUpSyncedSession>>;
 

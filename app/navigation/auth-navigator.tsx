@@ -7,8 +7,8 @@ import { CreateOrganisationScreen } from "@/app/auth/create-organisation-screen"
 import { SignInScreen } from "@/app/auth/sign-in-screen";
 import { WelcomeScreen } from "@/app/auth/welcome-screen";
 import type { AuthRoutes } from "@/app/navigation/routes";
-import { useStackOptions } from "@/app/navigation/use-stack-options";
 import { ThemedNavigationContainer } from "@/app/navigation/themed-navigation-container";
+import { useStackOptions } from "@/app/navigation/use-stack-options";
 import { useSession } from "@/hooks/use-session";
 import { createQueryClient } from "@/store/query-cache";
 

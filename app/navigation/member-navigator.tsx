@@ -1,12 +1,12 @@
 import { createStackNavigator } from "@react-navigation/stack";
 
-import { InboxScreen } from "@/app/inbox/inbox-screen";
 import { ExportsScreen } from "@/app/exports/exports-screen";
 import { ImportScreen } from "@/app/imports/import-screen";
+import { InboxScreen } from "@/app/inbox/inbox-screen";
 import type { MemberRoutes } from "@/app/navigation/routes";
-import { useStackOptions } from "@/app/navigation/use-stack-options";
 import { TabNavigator } from "@/app/navigation/tab-navigator";
 import { useRoleChangeNotice } from "@/app/navigation/use-role-change-notice";
+import { useStackOptions } from "@/app/navigation/use-stack-options";
 import { WeekPlanScreen } from "@/app/plan/week-plan-screen";
 import { ProjectDetailScreen } from "@/app/projects/project-detail-screen";
 import { ProjectEditorScreen } from "@/app/projects/project-editor-screen";

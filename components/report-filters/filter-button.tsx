@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import type { FilterProps } from "@/components/report-filters/use-filter-dimensions";
 import { FilterSheet } from "@/components/report-filters/filter-sheet";
+import type { FilterProps } from "@/components/report-filters/use-filter-dimensions";
 import { IconButton } from "@/components/ui/icon-button";
 import { countActiveCriteria } from "@/domain/report-filter";
 import { useTranslation } from "@/hooks/use-translation";
