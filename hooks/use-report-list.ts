@@ -1,4 +1,5 @@
 import { hashKey, replaceEqualDeep, type UseQueryResult } from "@tanstack/react-query";
+import isEqual from "lodash/isEqual";
 import keyBy from "lodash/keyBy";
 import { useState } from "react";
 
@@ -26,6 +27,8 @@ type ListPage = Pick<ReportList, "reports" | "totalCount">;
 
 /** A new report shifts every index. Matching by id keeps the other rows from rendering again. */
 function reuseUnchangedReports(previous: ListPage, next: ListPage): ListPage {
+  // The placeholder for the next page must stay the same object, or FlashList renders endlessly.
+  if (isEqual(previous, next)) return previous;
   const previousReports = keyBy(previous.reports, (report) => report.clientId);
   const reports = next.reports.map((report) =>
     replaceEqualDeep(previousReports[report.clientId], report),
