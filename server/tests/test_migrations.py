@@ -1,15 +1,14 @@
-from alembic.autogenerate import compare_metadata
-from alembic.migration import MigrationContext
+from io import StringIO
 
-from berm.models import metadata
+from alembic import command
+
+from dev.databases import build_alembic_config
 
 
-async def test_migrations_produce_the_schema_of_the_models(context):
-    async with context.engine.connect() as connection:
-        differences = await connection.run_sync(
-            lambda sync_connection: compare_metadata(
-                MigrationContext.configure(sync_connection), metadata
-            )
-        )
+def test_migrations_produce_the_schema_of_the_models(database_url):
+    config = build_alembic_config(database_url)
+    config.stdout = StringIO()
 
-    assert differences == []
+    command.check(config)
+
+    assert config.stdout.getvalue() == "No new upgrade operations detected.\n"
