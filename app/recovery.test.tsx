@@ -1,7 +1,7 @@
 import { recordError } from "@react-native-firebase/crashlytics";
 import { screen } from "@testing-library/react-native";
 
-import { press, setUpApp } from "@/dev/testing/app-fixture";
+import { pressControl, setUpApp } from "@/dev/testing/app-fixture";
 import { createCrashReporter } from "@/device/native/crash-reporter";
 
 jest.mock("@react-native-firebase/crashlytics", () => ({
@@ -21,7 +21,7 @@ beforeEach(async () => {
   device.map.MapView = CrashingMap;
   device.crashReporter = createCrashReporter(true);
   await launch();
-  await press("Map");
+  await pressControl("Map");
 });
 
 afterEach(() => jest.mocked(console.error).mockRestore());
@@ -38,7 +38,7 @@ test("the crash is reported without personal data", () => {
 });
 
 test("reloading returns to the member's reports", async () => {
-  await press("Reload Berm");
+  await pressControl("Reload Berm");
 
   expect(screen.getByText("Blocked gully")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { type AppFixture, fillField, press, setUpApp } from "@/dev/testing/app-fixture";
+import { type AppFixture, fillField, pressControl, setUpApp } from "@/dev/testing/app-fixture";
 import { failWrites } from "@/dev/testing/sync-fixture";
 
 const TITLE = "Sunken gully";
@@ -13,9 +13,9 @@ beforeEach(async () => {
 });
 
 async function fillNewReport(title = TITLE): Promise<void> {
-  await press(/^(New|Create) report$/);
+  await pressControl(/^(New|Create) report$/);
   await fillField("Title", title);
-  await press("Sewerage", "radio");
+  await pressControl("Sewerage", "radio");
 }
 
 function queryReportRow() {
@@ -26,8 +26,8 @@ describe("a report that is saved offline", () => {
   beforeEach(async () => {
     await app.setOnline(false);
     await fillNewReport();
-    await press(/^Take photo/);
-    await press("Save report");
+    await pressControl(/^Take photo/);
+    await pressControl("Save report");
   });
 
   test("is listed as a draft that waits to sync", () => {
@@ -43,10 +43,10 @@ describe("a report that is saved offline", () => {
 });
 
 test("invalid fields get their errors and keep the typed text", async () => {
-  await press(/^(New|Create) report$/);
+  await pressControl(/^(New|Create) report$/);
   await fillField("Title", "ab");
 
-  await press("Save report");
+  await pressControl("Save report");
 
   expect(screen.getByText("Enter a title of at least 3 characters.")).toBeOnTheScreen();
   expect(screen.getByText("Choose a category.")).toBeOnTheScreen();
@@ -58,7 +58,7 @@ test("without location permission, saving asks for a pick on the map", async () 
   app.device.location.requestPermission = async () => "denied";
   await fillNewReport();
 
-  await press("Save report");
+  await pressControl("Save report");
 
   expect(screen.getByText("Pick the location on the map.")).toBeOnTheScreen();
   expect(app.server.getReports()).toEqual([]);
@@ -68,30 +68,30 @@ describe("the sync sheet, for a report that the server refused", () => {
   beforeEach(async () => {
     app.network.getFault = failWrites({ status: 403, code: "forbidden" });
     await fillNewReport();
-    await press("Save report");
+    await pressControl("Save report");
     app.network.getFault = () => undefined;
-    await press(/^Sync status/);
+    await pressControl(/^Sync status/);
   });
 
   test("sends it on Retry", async () => {
-    await press("Retry");
+    await pressControl("Retry");
 
     expect(app.server.getReports()).toMatchObject([{ title: TITLE }]);
     expect(screen.getByText("Everything is sent")).toBeOnTheScreen();
   });
 
   test("keeps it when Discard is not confirmed", async () => {
-    await press("Discard");
+    await pressControl("Discard");
 
-    await press("Cancel");
+    await pressControl("Cancel");
 
     expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
   });
 
   test("removes it when Discard is confirmed", async () => {
-    await press("Discard");
+    await pressControl("Discard");
 
-    await press("Discard");
+    await pressControl("Discard");
 
     expect(queryReportRow()).toBeNull();
     expect(app.server.getReports()).toEqual([]);

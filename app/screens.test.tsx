@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { fillField, press, setUpApp } from "@/dev/testing/app-fixture";
+import { fillField, pressControl, setUpApp } from "@/dev/testing/app-fixture";
 import { addSampleRecords } from "@/dev/testing/sample-records";
 import type { Role } from "@/domain/types";
 
@@ -61,7 +61,7 @@ test.each<[string, (string | RegExp)[], string | RegExp]>([
   const app = await setUpSampleApp("admin");
   await app.launch();
 
-  for (const name of buttonNames) await press(name);
+  for (const name of buttonNames) await pressControl(name);
 
   expect(screen.getAllByText(expectedText)).not.toHaveLength(0);
   expect(app.recordError).not.toHaveBeenCalled();
@@ -74,7 +74,8 @@ test("React Native renders each step of an import up to the preview", async () =
   app.device.files.appendToForm = async () => undefined;
   await app.launch();
 
-  for (const name of ["More", /^Import/, "Choose a file", "Next", /preview/i]) await press(name);
+  for (const name of ["More", /^Import/, "Choose a file", "Next", /preview/i])
+    await pressControl(name);
 
   expect(screen.getByText("Loose kerb")).toBeOnTheScreen();
 });
@@ -88,7 +89,7 @@ test("an invitation link signs the invitee in with the invited role's tabs", asy
   await app.launch();
 
   await fillField("Your name", "Sanne Visser");
-  await press("Accept invitation");
+  await pressControl("Accept invitation");
 
   expect(screen.getByRole("heading", { name: "Reports" })).toBeOnTheScreen();
 });
@@ -98,7 +99,7 @@ test("an invited address that signs in by code is offered its invitation", async
   await app.launch();
 
   await fillField("Work e-mail", "sanne@example.com");
-  await press("Send code");
+  await pressControl("Send code");
   await fillField("Sign-in code", app.server.state.codesByEmail.get("sanne@example.com") ?? "");
 
   expect(screen.getByText("Invited you as planner.")).toBeOnTheScreen();

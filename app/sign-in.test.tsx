@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { type AppFixture, fillField, press, setUpApp } from "@/dev/testing/app-fixture";
+import { type AppFixture, fillField, pressControl, setUpApp } from "@/dev/testing/app-fixture";
 
 const EMAIL = "sanne@example.com";
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 async function requestCode(email = EMAIL): Promise<void> {
   await fillField("Work e-mail", email);
-  await press("Send code");
+  await pressControl("Send code");
 }
 
 async function signIn(): Promise<void> {
@@ -41,7 +41,7 @@ test("a new address creates an organisation and lands on its empty dashboard", a
 
   await fillField("Organisation name", "Dijk Infra");
   await fillField("Your name", "Sanne Visser");
-  await press("Create organisation");
+  await pressControl("Create organisation");
 
   expect(screen.getByRole("heading", { name: "Dashboard" })).toBeOnTheScreen();
   expect(screen.getByText("No reports yet")).toBeOnTheScreen();
@@ -52,7 +52,7 @@ test("an organisation without a name is not created", async () => {
   await signIn();
 
   await fillField("Your name", "Sanne Visser");
-  await press("Create organisation");
+  await pressControl("Create organisation");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Enter a name.");
   expect(app.server.state.members).toEqual([]);

@@ -7,15 +7,15 @@ import { useTranslation } from "@/hooks/use-translation";
 
 type ProjectsOptions = Pick<UseQueryOptions<Project[]>, "meta" | "subscribed" | "refetchOnMount">;
 
-/** The projects' figures, such as `progress`, may be out of date; see `useProjectsWithFigures`. */
+/** The projects' figures, such as `progress`, may be out of date; see `useProjectsWithStatistics`. */
 export function useProjects(options?: ProjectsOptions): UseQueryResult<Project[]> {
   const { api } = useMemberSession();
   return useQuery({ queryKey: ["projects"], queryFn: () => fetchProjects(api), ...options });
 }
 
 /** Also refetches after each change to a report, for as long as the screen has the focus. */
-export function useProjectsWithFigures(): UseQueryResult<Project[]> {
-  return useProjects({ meta: { showsFigures: true }, subscribed: useIsFocused() });
+export function useProjectsWithStatistics(): UseQueryResult<Project[]> {
+  return useProjects({ meta: { showsStatistics: true }, subscribed: useIsFocused() });
 }
 
 /** Returns a lookup from project id to name; a null id is "No project". */

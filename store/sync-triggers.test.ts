@@ -58,13 +58,13 @@ test.each([
 });
 
 test.each([
-  { showsFigures: true, expectedFetchCount: 1 },
-  { showsFigures: false, expectedFetchCount: 0 },
+  { showsStatistics: true, expectedFetchCount: 1 },
+  { showsStatistics: false, expectedFetchCount: 0 },
 ])(
-  "a message about reports fetches the projects $expectedFetchCount times when showsFigures is $showsFigures",
-  async ({ showsFigures, expectedFetchCount }) => {
+  "a message about reports fetches the projects $expectedFetchCount times when showsStatistics is $showsStatistics",
+  async ({ showsStatistics, expectedFetchCount }) => {
     const queryFn = jest.fn(async () => []);
-    const options = { queryKey: ["projects"], queryFn, initialData: [], meta: { showsFigures } };
+    const options = { queryKey: ["projects"], queryFn, initialData: [], meta: { showsStatistics } };
     new QueryObserver(session.memberSession.queryClient, options).subscribe(jest.fn());
 
     FakeWebSocket.getLatest().announce(["reports"]);

@@ -7,7 +7,7 @@ import { createLiveClient, type LiveResource } from "@/sync/live-client";
 import type { SyncEngine } from "@/sync/sync-engine";
 
 // One person's bulk triage sends a message per change, and these figures are costly to compute.
-const FIGURES_REFRESH_INTERVAL_MS = 1500;
+const STATISTICS_REFRESH_INTERVAL_MS = 1500;
 const INBOX_REFRESH_INTERVAL_MS = 1500;
 const PULL_INTERVAL_MS = 300;
 
@@ -31,16 +31,16 @@ export function startSyncTriggers(
   }
 
   /** Every phone holds the project list for its names, but few have its figures on screen. */
-  function invalidateFigures(): void {
+  function invalidateStatistics(): void {
     invalidateKeys(["dashboard", "export-count"]);
     const queryKey = ["projects"];
     const observers = queryClient.getQueryCache().find({ queryKey })?.observers ?? [];
-    const isShown = observers.some(({ options }) => options.meta?.showsFigures);
+    const isShown = observers.some(({ options }) => options.meta?.showsStatistics);
     void queryClient.invalidateQueries({ queryKey, refetchType: isShown ? "active" : "none" });
   }
 
   const pullChanges = throttle(engine.pullChanges, PULL_INTERVAL_MS);
-  const refreshFigures = throttle(invalidateFigures, FIGURES_REFRESH_INTERVAL_MS);
+  const refreshStatistics = throttle(invalidateStatistics, STATISTICS_REFRESH_INTERVAL_MS);
   const refreshInbox = throttle(
     () => invalidateKeys(QUERY_KEYS_BY_RESOURCE.inbox),
     INBOX_REFRESH_INTERVAL_MS,
@@ -55,7 +55,7 @@ export function startSyncTriggers(
       for (const resource of resources) {
         if (resource === "reports") {
           void pullChanges();
-          refreshFigures();
+          refreshStatistics();
         } else if (resource === "inbox") {
           refreshInbox();
         } else {
@@ -82,7 +82,7 @@ export function startSyncTriggers(
     unsubscribeFocus();
     liveClient.disconnect();
     pullChanges.cancel();
-    refreshFigures.cancel();
+    refreshStatistics.cancel();
     refreshInbox.cancel();
   };
 }

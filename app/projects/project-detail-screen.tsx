@@ -12,7 +12,7 @@ import { QueryContent } from "@/components/ui/query-content";
 import { ScrollScreen } from "@/components/ui/screen";
 import { Skeleton } from "@/components/ui/skeleton";
 import { usePermission } from "@/hooks/use-current-member";
-import { useProjectsWithFigures } from "@/hooks/use-projects";
+import { useProjectsWithStatistics } from "@/hooks/use-projects";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function ProjectDetailScreen({ navigation, route }: MemberScreenProps<"ProjectDetail">) {
@@ -20,7 +20,7 @@ export function ProjectDetailScreen({ navigation, route }: MemberScreenProps<"Pr
   const t = useTranslation();
   const openReportList = useOpenReportList();
   const canManage = usePermission("manage_projects");
-  const query = useProjectsWithFigures();
+  const query = useProjectsWithStatistics();
   const project = query.data?.find(({ id }) => id === projectId);
 
   function renderSections() {

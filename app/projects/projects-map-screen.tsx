@@ -6,12 +6,12 @@ import { StackHeader } from "@/components/ui/header";
 import { QueryContent } from "@/components/ui/query-content";
 import { Screen } from "@/components/ui/screen";
 import { SPACING } from "@/constants/layout";
-import { useProjectsWithFigures } from "@/hooks/use-projects";
+import { useProjectsWithStatistics } from "@/hooks/use-projects";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function ProjectsMapScreen({ navigation }: MemberScreenProps<"ProjectsMap">) {
   const t = useTranslation();
-  const query = useProjectsWithFigures();
+  const query = useProjectsWithStatistics();
   return (
     <Screen>
       <StackHeader title={t("projects.map.title")} isBusy={query.isRefetching} />

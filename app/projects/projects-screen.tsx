@@ -9,13 +9,13 @@ import { QueryContent } from "@/components/ui/query-content";
 import { Screen } from "@/components/ui/screen";
 import { SPACING } from "@/constants/layout";
 import { usePermission } from "@/hooks/use-current-member";
-import { useProjectsWithFigures } from "@/hooks/use-projects";
+import { useProjectsWithStatistics } from "@/hooks/use-projects";
 import { useTranslation } from "@/hooks/use-translation";
 
 export function ProjectsScreen() {
   const t = useTranslation();
   const navigation = useNavigation();
-  const query = useProjectsWithFigures();
+  const query = useProjectsWithStatistics();
   const canManage = usePermission("manage_projects");
   const openEditor = () => navigation.navigate("ProjectEditor");
 

@@ -23,23 +23,23 @@ function listTextOutsideText(node: RenderedNode): string[] {
 }
 
 /** Runs the queries, animations and syncing that the last action started. */
-export async function settle(): Promise<void> {
+export async function flushPendingWork(): Promise<void> {
   // React commits when `act` ends, and each commit may start the next query.
   for (let step = 0; step < 5; step++) await act(() => advanceTime(SECOND_MS / 5));
   expect([screen.toJSON() ?? []].flat().flatMap(listTextOutsideText)).toEqual([]);
 }
 
 /** Presses the last match, which is the topmost one when a sheet is open. */
-export async function press(name: string | RegExp, role = "button"): Promise<void> {
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
   const control = screen.getAllByRole(role, { name }).at(-1);
   if (!control) throw new Error(`No ${role} is named ${name}`);
   fireEvent.press(control);
-  await settle();
+  await flushPendingWork();
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await flushPendingWork();
 }
 
 /** Starts a fake clock and a phone on the in-memory server, signed in as `role` when given. */
@@ -73,11 +73,11 @@ export async function setUpApp(role?: Role) {
     recordError,
     async launch(): Promise<void> {
       render(<App device={device} />);
-      await settle();
+      await flushPendingWork();
     },
     async setOnline(isOnline: boolean): Promise<void> {
       act(() => phone.setOnline(isOnline));
-      await settle();
+      await flushPendingWork();
     },
   };
 }

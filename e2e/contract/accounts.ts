@@ -1,4 +1,4 @@
-import { expectRefusal, pollForMail } from "@/e2e/contract/helpers";
+import { expectRefusal, pollForMail } from "@/e2e/contract/assertions";
 import { createEmailAddress, getSignInCode } from "@/e2e/support/inbox";
 import { createOrganisation, createSignIn, createTestApi } from "@/e2e/support/members";
 import { getData } from "@/e2e/support/records";

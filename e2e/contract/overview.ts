@@ -1,7 +1,7 @@
 import { subDays } from "date-fns";
 
 import { getDateInZone } from "@/domain/dates";
-import { expectRefusal } from "@/e2e/contract/helpers";
+import { expectRefusal } from "@/e2e/contract/assertions";
 import { createOrganisation, type TestMember, type TestOrganisation } from "@/e2e/support/members";
 import { advanceReport, createProject, createReport, getData } from "@/e2e/support/records";
 

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { subHours } from "date-fns";
 
 import type { Schemas } from "@/domain/types";
-import { expectRefusal } from "@/e2e/contract/helpers";
+import { expectRefusal } from "@/e2e/contract/assertions";
 import { createOrganisation, type TestMember, type TestOrganisation } from "@/e2e/support/members";
 import {
   addComment,

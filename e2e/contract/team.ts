@@ -1,5 +1,5 @@
 import { parseInvitationToken } from "@/domain/invitation-link";
-import { expectRefusal, pollForMail } from "@/e2e/contract/helpers";
+import { expectRefusal, pollForMail } from "@/e2e/contract/assertions";
 import { createEmailAddress, getLink } from "@/e2e/support/inbox";
 import { createOrganisation, createTestApi, type TestOrganisation } from "@/e2e/support/members";
 import { getData, TEST_COORDINATES } from "@/e2e/support/records";

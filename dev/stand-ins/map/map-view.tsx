@@ -53,16 +53,16 @@ type MapSurfaceProps = MapViewProps & {
 };
 
 function MapSurface({ size, region, onMove, clustering, children, ...props }: MapSurfaceProps) {
-  const settledCamera = fitCamera(region, size);
+  const baseCamera = fitCamera(region, size);
   const moveCamera = (camera: Camera) => onMove(getVisibleRegion(camera, size));
   const drag = useDrag({
-    onDragEnd: (offset) => moveCamera(panCamera(settledCamera, negatePoint(offset))),
-    onTap: (event) => props.onPress?.(unproject(settledCamera, getOffsetFromCentre(event))),
+    onDragEnd: (offset) => moveCamera(panCamera(baseCamera, negatePoint(offset))),
+    onTap: (event) => props.onPress?.(unproject(baseCamera, getOffsetFromCentre(event))),
   });
-  const camera = panCamera(settledCamera, negatePoint(drag.offset));
+  const camera = panCamera(baseCamera, negatePoint(drag.offset));
 
   const reportRegion = useEffectEvent(() =>
-    props.onRegionChange?.(getVisibleRegion(settledCamera, size)),
+    props.onRegionChange?.(getVisibleRegion(baseCamera, size)),
   );
   useEffect(() => void reportRegion(), [region, size]);
 
@@ -90,7 +90,7 @@ function MapSurface({ size, region, onMove, clustering, children, ...props }: Ma
         {clustering ? (
           <ClusteredMarkers
             clustering={clustering}
-            zoom={Math.round(getZoom(settledCamera))}
+            zoom={Math.round(getZoom(baseCamera))}
             onClusterPress={onMove}
           >
             {children}
