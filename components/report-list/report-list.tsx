@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -36,6 +36,7 @@ export function ReportList({
 }: ReportListProps) {
   const navigation = useNavigation();
   const refresh = useRefresh();
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<ReportSummary>>(null);
   useScrollToTop(listRef);
 
@@ -70,7 +71,8 @@ export function ReportList({
       data={list.reports}
       renderItem={renderRow}
       keyExtractor={(report) => report.clientId}
-      onEndReached={list.loadNext}
+      // A hidden list can measure its rows as 0 px high, and would then load every page.
+      onEndReached={isFocused ? list.loadNext : undefined}
       onEndReachedThreshold={2}
       // Anchoring would keep a new report above the top edge, out of view.
       maintainVisibleContentPosition={{ disabled: true }}
