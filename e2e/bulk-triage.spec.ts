@@ -59,3 +59,24 @@ test("a report that the server refuses is listed with the reason", async ({
   );
   await expect(page.getByRole("dialog")).not.toContainText("Fallen branch");
 });
+
+test("a refusal is announced above an open sheet", async ({ organisation, openPhone }) => {
+  const planner = await organisation.addMember("planner");
+  const report = await createReport(planner);
+  const phone = await openPhone(planner);
+  const { page } = phone;
+  await expect(page.getByText("1 report", { exact: true })).toBeVisible();
+  await phone.goOffline();
+  await page.getByRole("button", { name: "Select", exact: true }).click();
+  await page.getByRole("button", { name: "Select all" }).click();
+  await page.getByRole("button", { name: "Triage 1 report" }).click();
+  await page.getByRole("button", { name: "Save and plan" }).click();
+  await advanceReport(organisation.admin, report, "rejected");
+  await page.getByRole("button", { name: /^Sync status/ }).click();
+
+  await phone.goOnline();
+
+  await expect(page.getByRole("dialog").getByRole("alert")).toContainText(
+    "someone else changed the status first",
+  );
+});

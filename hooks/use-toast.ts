@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from "react-native";
-import Toast from "react-native-toast-message";
+import Toast, { type ToastShowParams } from "react-native-toast-message";
 
 import { useDevice } from "@/hooks/use-device";
 import { useErrorMessage } from "@/hooks/use-error-message";
@@ -13,12 +13,28 @@ export type Toasts = {
   showError: (error: unknown) => void;
 };
 
+let visibleToast: ToastShowParams | null = null;
+
+/** Shows the visible toast again, in whichever host is now the topmost. */
+export function restoreVisibleToast(): void {
+  if (visibleToast) Toast.show(visibleToast);
+}
+
 export function useToast(): Toasts {
   const { system } = useDevice();
   const getErrorMessage = useErrorMessage();
 
   function showToast(type: keyof typeof VISIBILITY_MS, message: string): void {
-    Toast.show({ type, text1: message, visibilityTime: VISIBILITY_MS[type] });
+    const toast: ToastShowParams = {
+      type,
+      text1: message,
+      visibilityTime: VISIBILITY_MS[type],
+      onHide() {
+        if (visibleToast === toast) visibleToast = null;
+      },
+    };
+    visibleToast = toast;
+    Toast.show(toast);
     AccessibilityInfo.announceForAccessibility(message);
     system.playHaptic(type === "success" ? "success" : "error");
   }

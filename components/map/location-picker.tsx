@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { StackHeader } from "@/components/ui/header";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { ModalToastHost } from "@/components/ui/toast-host";
 import { FLOATING_SHADOW } from "@/constants/layout";
 import type { LocationFix } from "@/device/location";
 import type { MapHandle } from "@/device/map";
@@ -104,6 +105,7 @@ export function LocationPicker({ initialLocation, onClose, ...props }: LocationP
           />
         </ScreenFooter>
       </Screen>
+      <ModalToastHost />
     </Modal>
   );
 }

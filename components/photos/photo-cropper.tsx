@@ -9,6 +9,7 @@ import { ErrorBanner } from "@/components/ui/error-banner";
 import { StackHeader } from "@/components/ui/header";
 import { Screen, ScreenFooter } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+import { ModalToastHost } from "@/components/ui/toast-host";
 import { INK } from "@/constants/colors";
 import { TOUCH_TARGET } from "@/constants/layout";
 import { FULL_CROP_AREA } from "@/domain/crop";
@@ -72,6 +73,7 @@ export function PhotoCropper({ photo, onCrop, onClose }: PhotoCropperProps) {
             />
           </ScreenFooter>
         </Screen>
+        <ModalToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

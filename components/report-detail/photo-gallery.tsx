@@ -10,6 +10,7 @@ import { GalleryButton } from "@/components/report-detail/gallery-button";
 import { GalleryPlaceholder } from "@/components/report-detail/gallery-placeholder";
 import { PhotoRemovalSheet } from "@/components/report-detail/photo-removal-sheet";
 import { Text } from "@/components/ui/text";
+import { ModalToastHost } from "@/components/ui/toast-host";
 import { INK } from "@/constants/colors";
 import { SPACING } from "@/constants/layout";
 import type { Report, ReportPhoto } from "@/domain/report";
@@ -117,6 +118,7 @@ export function PhotoGallery({ report, initialIndex, onClose }: PhotoGalleryProp
             onClose={() => setIsRemoving(false)}
           />
         )}
+        <ModalToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { ModalToastHost } from "@/components/ui/toast-host";
 import { Touchable } from "@/components/ui/touchable";
 import { RADII, SPACING, TOUCH_TARGET } from "@/constants/layout";
 import { createThemedStyles } from "@/hooks/use-theme";
@@ -84,6 +85,7 @@ export function Sheet({ title, description, onClose, footer, children }: SheetPr
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        <ModalToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

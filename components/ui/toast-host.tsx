@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
@@ -7,6 +8,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { DARK_COLORS, INK } from "@/constants/colors";
 import { FLOATING_SHADOW, PRIMARY_ACTION_HEIGHT, RADII, SPACING } from "@/constants/layout";
+import { restoreVisibleToast } from "@/hooks/use-toast";
 
 /** The toast floats below the header, whose buttons stay reachable. */
 const HEADER_CLEARANCE = 76;
@@ -33,6 +35,12 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost() {
   return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />;
+}
+
+/** A native modal covers the app's host, so it needs its own. A toast outlives the modal. */
+export function ModalToastHost() {
+  useEffect(() => restoreVisibleToast, []);
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({
