@@ -192,5 +192,5 @@ test("on a Sunday, the due date shortcuts offer Monday once", async ({
 
   await getButton(page, "Due date: No date").click();
 
-  await expect(page.getByRole("button", { name: "Mon 11 Jan" })).toHaveCount(1);
+  await expect(page.getByRole("button", { name: "Monday 11 Jan" })).toHaveCount(1);
 });
