@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import type { Download, Page } from "@playwright/test";
 
 import { expect, test } from "@/e2e/support/fixtures";
-import { importCsv } from "@/e2e/support/imports";
+import { buildCsv, importCsv } from "@/e2e/support/imports";
 import { openMoreEntry } from "@/e2e/support/more-menu";
 import { addPhoto, createProject, createReport } from "@/e2e/support/records";
 
@@ -15,10 +15,6 @@ async function shareFile(page: Page, buttonName: string | RegExp): Promise<Downl
 
 async function readText(download: Download): Promise<string> {
   return readFile(await download.path(), "utf8");
-}
-
-function buildCsv(rowCount: number): string {
-  return "Title,Lat,Lng\n" + "Pothole,52.1,5.1\n".repeat(rowCount);
 }
 
 test("an admin exports a CSV of one project with a header row and one row per report", async ({

@@ -88,3 +88,19 @@ test("an unknown report", async ({ openApp, organisation }) => {
   await app.waitForText("detail.notFound.title");
   await app.capture("detail-not-found");
 });
+
+test("a status conflict, and reopening", async ({ openApp, organisation: { admin } }) => {
+  const report = await createReport(admin);
+  const app = await openApp(admin);
+  await openReport(app, report.id);
+  await app.tap("detail.action.reject");
+  await app.goOffline();
+  await app.page.getByRole("dialog").getByRole("textbox").fill("Not our road");
+  await app.tap("detail.sheet.reject.confirm");
+  await advanceReport(admin, report, "closed");
+  await app.goOnline();
+  await app.waitForText("detail.conflict.postNote");
+  await app.capture("detail-conflict");
+  await app.tap("detail.action.reopen");
+  await app.capture("detail-reopening-sheet");
+});

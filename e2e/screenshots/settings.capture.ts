@@ -1,4 +1,5 @@
 import { test } from "@/e2e/screenshots/fixtures";
+import { API_URL } from "@/e2e/support/environment";
 import { createEmailAddress } from "@/e2e/support/inbox";
 
 test("team", async ({ openApp }) => {
@@ -71,4 +72,25 @@ test("organisation", async ({ openApp }) => {
     await app.capture(`organisation-${name}`);
     await app.closeSheet();
   }
+});
+
+test("the logo", async ({ openApp, organisation }) => {
+  const app = await openApp(organisation.admin);
+  await app.openMoreEntry("common.more.organisation");
+  await app.pickPhotos(app.getControl("organisation.logo.choose"));
+  await app.tap("organisation.logo.remove");
+  await app.capture("organisation-logo-removal-sheet");
+});
+
+test("passkeys", async ({ openApp, organisation }) => {
+  const app = await openApp(organisation.admin);
+  const passkey = { id: crypto.randomUUID(), createdAt: new Date(), lastUsedAt: null };
+  await app.page.route(`${API_URL}/me/passkeys`, (route) =>
+    route.fulfill({ json: { items: [passkey] } }),
+  );
+  await app.openMoreEntry("common.more.account");
+  await app.tap("settings.passkeys.title");
+  await app.capture("passkeys");
+  await app.tapNamed(new RegExp(app.t("settings.passkeys.removeLabel", { time: ".+" })));
+  await app.capture("passkeys-removal-sheet");
 });

@@ -1,4 +1,5 @@
 import { type App, test } from "@/e2e/screenshots/fixtures";
+import { buildCsv, importCsv } from "@/e2e/support/imports";
 
 const CSV = `ID,Title,Priority,Date,Lat,Lng
 WB-71,Kerb broken,P1,4/3/2024,52.09,5.12
@@ -48,4 +49,12 @@ test("import", async ({ openApp, organisation }) => {
   await app.tapNamed(confirmation);
   await app.waitForText("imports.result.overline");
   await app.capture("imports-result");
+});
+
+test("a PDF in parts", async ({ openApp, organisation }) => {
+  await importCsv(organisation.admin, buildCsv(501));
+  const app = await openApp(organisation.admin);
+  await app.openMoreEntry("common.more.exports");
+  await app.tapNamed(/501/);
+  await app.capture("exports-parts-sheet");
 });

@@ -16,3 +16,7 @@ export async function importCsv(author: TestMember, csv: string): Promise<void> 
   const headers = { Authorization: `Bearer ${author.accessToken}` };
   await axios.post(`${author.apiUrl}/imports`, form, { headers });
 }
+
+export function buildCsv(rowCount: number): string {
+  return "Title,Lat,Lng\n" + "Pothole,52.1,5.1\n".repeat(rowCount);
+}
