@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigationState } from "@react-navigation/native";
 import { useController, useForm } from "react-hook-form";
 
+import { DisplayNameField } from "@/components/account/display-name-field";
 import { CountryField } from "@/components/auth/country-field";
 import { OnboardingActions } from "@/components/auth/onboarding-actions";
 import { OnboardingHeader } from "@/components/auth/onboarding-header";
@@ -59,17 +60,7 @@ export function CreateOrganisationScreen() {
         value={country.field.value}
         onChange={country.field.onChange}
       />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t("auth.displayName")}
-        hint={t("auth.displayNameHint")}
-        onSubmitEditing={submitForm}
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-      />
+      <DisplayNameField control={control} name="displayName" onSubmitEditing={submitForm} />
       {isFirstScreen && <OnboardingActions />}
       <DiscardGuard hasUnsavedInput={formState.isDirty} />
     </ScrollScreen>

@@ -4,11 +4,11 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import type { InvitationPreview } from "@/api/invitations";
+import { DisplayNameField } from "@/components/account/display-name-field";
 import { ROLE_ICONS } from "@/components/team/role-list";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
-import { FormTextField } from "@/components/ui/form-text-field";
 import { HeroCard } from "@/components/ui/hero-card";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { ScrollScreen } from "@/components/ui/screen";
@@ -64,17 +64,7 @@ export function InvitationForm({ header, token, preview, onAccepted }: Invitatio
         />
         <ListRow icon="mail-outline" tint="blue" title={t("team.join.email")} description={email} />
       </ListGroup>
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t("auth.displayName")}
-        hint={t("auth.displayNameHint")}
-        onSubmitEditing={submitForm}
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
-      />
+      <DisplayNameField control={control} name="displayName" onSubmitEditing={submitForm} />
     </ScrollScreen>
   );
 }

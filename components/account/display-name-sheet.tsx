@@ -3,9 +3,9 @@ import { type ComponentProps, useState } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 
+import { DisplayNameField } from "@/components/account/display-name-field";
 import { Button } from "@/components/ui/button";
 import { ErrorBanner } from "@/components/ui/error-banner";
-import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet } from "@/components/ui/sheet";
 import type { TextField } from "@/components/ui/text-field";
 import { createNameSchema } from "@/domain/text-rules";
@@ -54,17 +54,11 @@ export function DisplayNameSheet({ initialName = "", ...props }: DisplayNameShee
       footer={<Button label={props.submitLabel} isLoading={props.isSaving} onPress={submitForm} />}
     >
       <ErrorBanner error={props.saveError} />
-      <FormTextField
+      <DisplayNameField
         control={control}
         name="displayName"
-        label={t("auth.displayName")}
-        hint={t("auth.displayNameHint")}
         onSubmitEditing={submitForm}
-        icon="person-outline"
         autoFocus
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
         {...props.inputProps}
       />
     </Sheet>

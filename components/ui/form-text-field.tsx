@@ -8,7 +8,7 @@ import {
 
 import { TextField } from "@/components/ui/text-field";
 
-type FormTextFieldProps<Values extends FieldValues> = ComponentProps<typeof TextField> & {
+export type FormTextFieldProps<Values extends FieldValues> = ComponentProps<typeof TextField> & {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
 };
