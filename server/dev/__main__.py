@@ -31,6 +31,9 @@ from dev.seed.demo import format_test_logins, seed_demo_once
 
 DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
 WORKER_SHUTDOWN_TIMEOUT_SECONDS = 15
+# Clients connect without a proxy, and must be the first to close an idle connection: a request that
+# crosses the server's close fails. Node keeps one for 5 s, like uvicorn, and Android for 300 s.
+KEEP_ALIVE_TIMEOUT_SECONDS = 600
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -136,6 +139,7 @@ def run_backend() -> None:
                 reload=not arguments.temporary,
                 log_level="warning",
                 timeout_graceful_shutdown=2,
+                timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
             )
 
 
