@@ -29,23 +29,24 @@ class AppContext:
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
+    """Dependencies call this directly: FastAPI walks a nested dependency once per mention."""
     context: AppContext = connection.app.state.context
     return context
 
 
-Context = Annotated[AppContext, Depends(get_context)]
-
-
-async def get_request_time(context: Context) -> datetime:
+async def get_request_time(connection: HTTPConnection) -> datetime:
+    context = await get_context(connection)
     return context.clock()
 
 
-async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
+async def open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    context = await get_context(connection)
     async with context.create_session() as session:
         yield session
         await session.commit()
 
 
+Context = Annotated[AppContext, Depends(get_context)]
 Now = Annotated[datetime, Depends(get_request_time)]
 # scope="function" commits before the response is sent, so a 2xx status means "stored".
 Session = Annotated[AsyncSession, Depends(open_session, scope="function")]

@@ -10,11 +10,12 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.requests import HTTPConnection
 
 from berm.access.permissions import Permission, has_permission
 from berm.accounts.models import SignIn
 from berm.accounts.tokens import decode_access_token
-from berm.context import Context, Now, Session
+from berm.context import Session, get_context
 from berm.errors import ApiError, ErrorCode
 from berm.members.models import MemberStatus, User
 from berm.settings import Settings
@@ -50,11 +51,13 @@ async def authenticate_token(
 
 
 async def get_caller(
-    session: Session, context: Context, now: Now, credentials: BearerCredentials
+    connection: HTTPConnection, session: Session, credentials: BearerCredentials
 ) -> Caller:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "The Authorization header has no bearer token")
-    return await authenticate_token(session, context.settings, credentials.credentials, now)
+    context = await get_context(connection)
+    token = credentials.credentials
+    return await authenticate_token(session, context.settings, token, context.clock())
 
 
 CurrentCaller = Annotated[Caller, Depends(get_caller)]

@@ -13,6 +13,11 @@ from berm.errors import ApiError, ErrorCode
 Record = TypeVar("Record", bound=Base)
 
 
+class RecordNotFoundError(ApiError):
+    def __init__(self, model: type[Base], record_id: UUID) -> None:
+        super().__init__(ErrorCode.NOT_FOUND, f"{model.__name__} {record_id} does not exist")
+
+
 @cache
 def select_scoped(model: type[Base]) -> Select[Any]:
     """Cached, because building a statement takes as long as running it."""
@@ -26,5 +31,5 @@ async def get_scoped(
     key = {"id": record_id, "org_id": org_id}
     record: Record | None = await session.scalar(select_scoped(model), key)
     if record is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"{model.__name__} {record_id} does not exist")
+        raise RecordNotFoundError(model, record_id)
     return record

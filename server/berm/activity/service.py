@@ -13,7 +13,7 @@ def build_activity_event(
     at: datetime,
     to_status: ReportStatus | None = None,
 ) -> ActivityEvent:
-    """Pass the result to `publish_change`, which stores it."""
+    """The result is stored when it is published."""
     return ActivityEvent(
         id=uuid4(),
         org_id=actor.org_id,

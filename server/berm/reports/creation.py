@@ -10,7 +10,6 @@ from berm.activity.models import ActivityType
 from berm.activity.service import build_activity_event
 from berm.database import get_column_values
 from berm.errors import ApiError
-from berm.live.publishing import Resource, publish_change
 from berm.members.models import User
 from berm.notifications.service import notify_report_created
 from berm.organisations.locking import lock_organisation
@@ -55,7 +54,6 @@ async def build_report(
 
     check_permission(user, Permission.CONTRIBUTE)
     field_rules.check_location(report.lat, report.lng)
-    await field_rules.check_project(session, user.org_id, report.project_id)
     if report.assignee_id or report.due_date:
         check_permission(user, Permission.SCHEDULE_REPORTS)
         # The lock keeps the assignee from being disabled or deleted before the insert.
@@ -79,7 +77,8 @@ async def create_report(
         if existing_id := await session.scalar(SELECT_ID_BY_CLIENT_ID, key):
             return await read_previous_result(session, org_id, existing_id, client_id), False
         raise
-    if not await insert_report(session, report):
+    event = build_activity_event(user, ActivityType.REPORT_CREATED, report.id, report.created_at)
+    if not await insert_report(session, report, event):
         await session.rollback()
         existing_id = (await session.scalars(SELECT_ID_BY_CLIENT_ID, key)).one()
         return await read_previous_result(session, org_id, existing_id, client_id), False
@@ -89,9 +88,7 @@ async def create_report(
     if report.assignee_id != request.assignee_id:
         notices.append(field_rules.ASSIGNEE_UNAVAILABLE)
         add_receipt(session, report, client_id, notices)
-    event = build_activity_event(user, ActivityType.REPORT_CREATED, report.id, report.created_at)
     await notify_report_created(session, user, report, now)
-    await publish_change(session, org_id, Resource.REPORTS, event=event)
     # A new report has no children, which saves reading the document back.
     result = ReportWriteResult(
         **get_column_values(report), photos=[], comments=[], status_changes=[], notices=notices

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from berm.access.permissions import Permission, has_permission
-from berm.access.scoping import get_scoped
-from berm.errors import ApiError, ErrorCode, InvalidFieldError
+from berm.access.scoping import RecordNotFoundError, get_scoped
+from berm.errors import InvalidFieldError
 from berm.members.models import MemberStatus, User
 from berm.organisations.calendar import get_local_date
 from berm.projects.models import Project
@@ -45,6 +45,6 @@ async def is_assignee_unavailable(
     if assignee is None:
         return True
     if assignee.org_id != org_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"User {assignee_id} does not exist")
+        raise RecordNotFoundError(User, assignee_id)
     is_active = assignee.status == MemberStatus.ACTIVE
     return not (is_active and has_permission(assignee.role, Permission.CONTRIBUTE))

@@ -1,24 +1,27 @@
-"""Inserts a report with one statement that also takes the organisation lock and the counters.
+"""Creates a report with one statement, because creation is the most frequent write.
 
-Creation is the most frequent write. Separate lock, update and insert statements took a third
-more CPU time, and held the lock for twice as many round trips.
+The statement takes the organisation lock and the counters, scopes the project, inserts the report
+and publishes its event. Each separate statement costs a tenth of the request's time.
 """
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from berm.database import get_column_values
+from berm.access.scoping import RecordNotFoundError
+from berm.activity.models import ActivityEvent
+from berm.database import build_column_parameters, get_parameter_values
+from berm.live.publishing import NOTIFY_AND_STORE_EVENT, Resource, build_change_parameters
 from berm.organisations.models import Organisation
+from berm.projects.models import Project
 from berm.reports.models import Report
 
-# A parameter that is named like a column of `organisations` would join the UPDATE's SET clause.
-PARAMETER_PREFIX = "report_"
-COLUMN_NAMES = Report.__table__.columns.keys()
+REPORTS = Report.metadata.tables[Report.__tablename__]
+PARAMETERS = build_column_parameters(Report)
 
 COUNTERS = (
     update(Organisation)
-    .where(Organisation.id == bindparam(f"{PARAMETER_PREFIX}org_id"))
+    .where(Organisation.id == PARAMETERS["org_id"])
     .values(
         last_report_number=Organisation.last_report_number + 1,
         last_report_version=Organisation.last_report_version + 1,
@@ -26,26 +29,35 @@ COUNTERS = (
     .returning(Organisation.last_report_number, Organisation.last_report_version)
     .cte("counters")
 )
-INSERT_REPORT = (
-    insert(Report.metadata.tables[Report.__tablename__])
-    .values({name: bindparam(PARAMETER_PREFIX + name) for name in COLUMN_NAMES})
+SCOPED_PROJECT_ID = select(Project.id).filter_by(
+    id=PARAMETERS["project_id"], org_id=PARAMETERS["org_id"]
+)
+INSERTED = (
+    insert(REPORTS)
+    .values(PARAMETERS)
     .values(
         number=select(COUNTERS.c.last_report_number).scalar_subquery(),
         version=select(COUNTERS.c.last_report_version).scalar_subquery(),
+        project_id=SCOPED_PROJECT_ID.scalar_subquery(),
     )
     .on_conflict_do_nothing(index_elements=["org_id", "client_id"])
-    .returning(Report.__table__.c.number, Report.__table__.c.version)
+    .returning(REPORTS.c.number, REPORTS.c.version, REPORTS.c.project_id)
+    .cte("inserted")
 )
+INSERT_AND_PUBLISH = NOTIFY_AND_STORE_EVENT.add_columns(*INSERTED.c)
 
 
-async def insert_report(session: AsyncSession, report: Report) -> bool:
+async def insert_report(session: AsyncSession, report: Report, event: ActivityEvent) -> bool:
     """Store `report`, which is not added to `session`, and set its number and version.
 
-    Return False when its `client_id` is taken. Roll back then, to release the allocated number.
+    Return False when its `client_id` is taken. Roll back then, to drop the number and `event`.
     """
-    values = get_column_values(report)
-    parameters = {PARAMETER_PREFIX + name: value for name, value in values.items()}
-    row = (await session.execute(INSERT_REPORT, parameters)).one_or_none()
-    if row is not None:
-        report.number, report.version = row
-    return row is not None
+    parameters = get_parameter_values(report)
+    parameters |= build_change_parameters(report.org_id, [Resource.REPORTS], event)
+    row = (await session.execute(INSERT_AND_PUBLISH, parameters)).one_or_none()
+    if row is None:
+        return False
+    if report.project_id and not row.project_id:
+        raise RecordNotFoundError(Project, report.project_id)
+    report.number, report.version = row.number, row.version
+    return True
