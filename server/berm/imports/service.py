@@ -53,13 +53,16 @@ async def build_preview(
 async def commit_import(
     session: AsyncSession, user: User, content: bytes, options: ImportOptions, now: datetime
 ) -> ImportResult:
+    checked_version = (await session.get_one(Organisation, user.org_id)).last_report_version
     review = await stage_new_rows(session, user, content, options, now)
     if review.date_order_question and options.is_day_first is None:
         raise InvalidFieldError("options.isDayFirst", "is required: the dates are ambiguous")
     if review.coordinate_order_question and options.swaps_coordinates is None:
         raise InvalidFieldError("options.swapsCoordinates", "is required: lat and lng look swapped")
 
-    created_count = await staging.insert_staged(session, user, options.project_id, now)
+    created_count = await staging.insert_staged(
+        session, user, options.project_id, checked_version, now
+    )
     if created_count:
         await publish_change(session, user.org_id, Resource.REPORTS)
     return ImportResult(
