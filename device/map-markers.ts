@@ -21,3 +21,9 @@ export function summariseCluster(markers: MapMarkerProps[]): MapCluster {
     region: getRegionAround(markers.map((marker) => marker.coordinates)),
   };
 }
+
+/** Equal for an unchanged cluster, so that a pan keeps its marker; supercluster's ids change. */
+export function getClusterKey(cluster: MapCluster): string {
+  const { region, markerCount, highestPriority } = cluster;
+  return `${region.lat}:${region.lng}:${markerCount}:${highestPriority}`;
+}

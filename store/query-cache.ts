@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -10,6 +10,9 @@ import type { KeyValueStorage } from "@/device/key-value-storage";
 import { registerMarkReadMutation } from "@/store/inbox-cache";
 
 const STALE_TIME_MS = 30_000;
+
+// The default, a timer, lets a frame with the old data be drawn before the new data renders.
+notifyManager.setScheduler(queueMicrotask);
 
 export type QueryCache = { queryClient: QueryClient; erase: () => Promise<void> };
 

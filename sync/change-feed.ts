@@ -9,7 +9,7 @@ import { storeClockSample } from "@/sync/server-clock";
 import type { SyncContext } from "@/sync/sync-context";
 
 // The first page is small, so that a first sign-in shows reports at once.
-const FIRST_PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 50;
 const MIN_PAGE_SIZE = 25;
 const MAX_PAGE_SIZE = 500;
 

@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import type { ReactElement } from "react";
 
 import { ClusterMarker } from "@/components/map/cluster-marker";
@@ -29,12 +30,15 @@ export function useReportMarkers({
   const t = useTranslation();
   const { Marker } = useDevice().map;
 
-  function getClusterLabel(count: number, priority: Priority): string {
-    return t("map.clusterLabel", {
-      reports: t("reports.count", { count }),
-      priority: t(`common.priority.${priority}`),
-    });
-  }
+  // Each pan labels about a hundred clusters again, and most have the same few counts.
+  const getClusterLabel = memoize(
+    (count: number, priority: Priority) =>
+      t("map.clusterLabel", {
+        reports: t("reports.count", { count }),
+        priority: t(`common.priority.${priority}`),
+      }),
+    (count, priority) => `${count}:${priority}`,
+  );
 
   function renderReport(report: MarkerData): ReactElement {
     const { clientId, priority } = report;

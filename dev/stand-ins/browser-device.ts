@@ -5,7 +5,7 @@ import { location } from "@/dev/stand-ins/browser-location";
 import { passkeys } from "@/dev/stand-ins/browser-passkeys";
 import { photos } from "@/dev/stand-ins/browser-photos";
 import { sharing } from "@/dev/stand-ins/browser-sharing";
-import { sqlite } from "@/dev/stand-ins/browser-sqlite";
+import { loadSqliteService } from "@/dev/stand-ins/browser-sqlite";
 import { createBrowserStorage } from "@/dev/stand-ins/browser-storage";
 import { openedLinks, system } from "@/dev/stand-ins/browser-system";
 import { createFakePush } from "@/dev/stand-ins/fake-push";
@@ -48,7 +48,7 @@ export async function createBrowserDevice(): Promise<DeviceServices> {
 
   return {
     apiUrl: getPreviewSetting("preview.apiUrl") ?? API_URL,
-    sqlite,
+    sqlite: await loadSqliteService(),
     secureStorage: createBrowserStorage("secure"),
     preferences: createBrowserStorage("preferences"),
     files: await loadFileService(),

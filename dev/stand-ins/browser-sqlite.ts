@@ -1,6 +1,6 @@
 import type { UseStore } from "idb-keyval";
 import { clear, createStore, get, promisifyRequest, set } from "idb-keyval";
-import type { Database } from "sql.js";
+import type { Database, SqlJsStatic } from "sql.js";
 import initSqlJs from "sql.js/dist/sql-wasm-inline.js";
 
 import type { Statement } from "@/dev/stand-ins/journalled-connection";
@@ -17,8 +17,7 @@ function openStore(databaseName: string): UseStore {
   return createStore(`berm-sqlite-${databaseName}`, "records");
 }
 
-async function restoreDatabase(store: UseStore): Promise<Database> {
-  const sqlJs = await initSqlJs();
+async function restoreDatabase(sqlJs: SqlJsStatic, store: UseStore): Promise<Database> {
   const database = new sqlJs.Database(await get<Uint8Array>(SNAPSHOT_KEY, store));
   const transactions = await store("readonly", (records) =>
     promisifyRequest<Statement[][]>(records.getAll(IDBKeyRange.bound(0, Infinity))),
@@ -40,16 +39,20 @@ function replaceWithSnapshot(store: UseStore, snapshot: Uint8Array): Promise<voi
   });
 }
 
-export const sqlite: SqliteService = {
-  open: async (databaseName) => {
-    const store = openStore(databaseName);
-    const database = await restoreDatabase(store);
-    await replaceWithSnapshot(store, database.export());
-    let transactionCount = 0;
-    return withJournal(createSqlJsConnection(database), {
-      assertWritable: assertDiskSpace,
-      append: (statements) => set(transactionCount++, statements, store),
-    });
-  },
-  delete: (databaseName) => clear(openStore(databaseName)),
-};
+/** Compiles SQLite at launch, since a phone has it linked into the app. */
+export async function loadSqliteService(): Promise<SqliteService> {
+  const sqlJs = await initSqlJs();
+  return {
+    open: async (databaseName) => {
+      const store = openStore(databaseName);
+      const database = await restoreDatabase(sqlJs, store);
+      await replaceWithSnapshot(store, database.export());
+      let transactionCount = 0;
+      return withJournal(createSqlJsConnection(database), {
+        assertWritable: assertDiskSpace,
+        append: (statements) => set(transactionCount++, statements, store),
+      });
+    },
+    delete: (databaseName) => clear(openStore(databaseName)),
+  };
+}

@@ -15,6 +15,7 @@ import type { MapMarkerProps, MapViewProps } from "@/device/map";
 import {
   CLUSTER_MAX_ZOOM,
   CLUSTER_RADIUS_DP,
+  getClusterKey,
   listMarkers,
   summariseCluster,
 } from "@/device/map-markers";
@@ -65,7 +66,7 @@ export function MapView({ ref, clustering, isInteractive, children, ...props }: 
     const [lng = 0, lat = 0] = geometry.coordinates;
     return (
       <Marker
-        key={`${lat}:${lng}:${cluster.markerCount}:${cluster.highestPriority}`}
+        key={getClusterKey(cluster)}
         coordinates={{ lat, lng }}
         accessibilityLabel={clustering.getLabel(cluster)}
         onPress={() => animateToRegion(cluster.region)}

@@ -6,6 +6,7 @@ import type { MapClustering, MapMarkerProps } from "@/device/map";
 import {
   CLUSTER_MAX_ZOOM,
   CLUSTER_RADIUS_DP,
+  getClusterKey,
   listMarkers,
   summariseCluster,
 } from "@/device/map-markers";
@@ -46,7 +47,7 @@ export function ClusteredMarkers({
     const [lng = 0, lat = 0] = geometry.coordinates;
     return (
       <Marker
-        key={`cluster-${properties.cluster_id}`}
+        key={getClusterKey(cluster)}
         coordinates={{ lat, lng }}
         accessibilityLabel={clustering.getLabel(cluster)}
         onPress={() => onClusterPress(cluster.region)}

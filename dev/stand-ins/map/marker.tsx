@@ -28,8 +28,10 @@ export function Marker(props: MapMarkerProps) {
         position: "absolute",
         display: "flex",
         width: "max-content",
-        left: `calc(50% + ${position.x + drag.offset.x}px)`,
-        top: `calc(50% + ${position.y + drag.offset.y}px)`,
+        left: "50%",
+        top: "50%",
+        // Unlike `left` and `top`, this moves a marker without a new layout.
+        translate: `${position.x + drag.offset.x}px ${position.y + drag.offset.y}px`,
         transform: `translate(-50%, ${props.standingHeight ? "-100%" : "-50%"})`,
         zIndex: props.zIndex,
         cursor: "pointer",
