@@ -1,4 +1,4 @@
-import { countReports, selectSummaries } from "@/database/list-queries";
+import { countReports, selectListPage, selectSummaries } from "@/database/list-queries";
 import { openReplica } from "@/dev/testing/memory-sqlite";
 import { buildDocument } from "@/dev/testing/report-builders";
 import { COUNTER_FILTERS } from "@/domain/counter-filters";
@@ -98,4 +98,14 @@ describe("each dashboard counter equals the length of its list", () => {
 
     expect(counts).toEqual(expected);
   });
+});
+
+test.each([2, 3, 4])("a page of %i counts all three matching reports", async (limit) => {
+  const database = await openReplica([1, 2, 3].map((number) => buildDocument({ number })));
+
+  const page = await database.read((connection) =>
+    selectListPage(connection, CONTEXT, { filter: {}, sort: { by: "newest" }, limit }),
+  );
+
+  expect(page.totalCount).toBe(3);
 });

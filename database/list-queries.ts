@@ -5,6 +5,7 @@ import type { ReportSummary } from "@/domain/report";
 import type { ReportFilter, ReportSort } from "@/domain/report-filter";
 
 export type ListQuery = { filter: ReportFilter; sort: ReportSort; limit: number };
+export type ListPage = { reports: ReportSummary[]; totalCount: number };
 
 export async function countReports(
   connection: SqliteConnection,
@@ -32,4 +33,16 @@ export async function selectSummaries(
     [...condition.parameters, ...order.parameters, limit],
   );
   return rows.map(toSummary);
+}
+
+/** The first `limit` matching reports, and the number of all that match. */
+export async function selectListPage(
+  connection: SqliteConnection,
+  context: FilterContext,
+  query: ListQuery,
+): Promise<ListPage> {
+  const reports = await selectSummaries(connection, context, query);
+  // A page that is not full holds every match, and counting would scan the table again.
+  if (reports.length < query.limit) return { reports, totalCount: reports.length };
+  return { reports, totalCount: await countReports(connection, context, query.filter) };
 }

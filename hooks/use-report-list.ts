@@ -3,7 +3,12 @@ import isEqual from "lodash/isEqual";
 import keyBy from "lodash/keyBy";
 import { useState } from "react";
 
-import { countReports, selectSummaries } from "@/database/list-queries";
+import {
+  countReports,
+  type ListPage,
+  selectListPage,
+  selectSummaries,
+} from "@/database/list-queries";
 import type { ReportSummary } from "@/domain/report";
 import type { ReportFilter, ReportSort } from "@/domain/report-filter";
 import { useMemberSession } from "@/hooks/use-member-session";
@@ -22,8 +27,6 @@ export type ReportList = {
   /** For the list's `onEndReached`. */
   loadNext: () => void;
 };
-
-type ListPage = Pick<ReportList, "reports" | "totalCount">;
 
 /** A new report shifts every index. Matching by id keeps the other rows from rendering again. */
 function reuseUnchangedReports(previous: ListPage, next: ListPage): ListPage {
@@ -47,10 +50,7 @@ export function useReportList(filter: ReportFilter, sort: ReportSort): ReportLis
   // One query for all pages: separate ones could repeat or skip a report that moves between them.
   const { data, error, isPending, isPlaceholderData } = useReplicaQuery({
     key: ["list", context, filter, sort, limit],
-    read: async (connection) => ({
-      reports: await selectSummaries(connection, context, { filter, sort, limit }),
-      totalCount: await countReports(connection, context, filter),
-    }),
+    read: (connection) => selectListPage(connection, context, { filter, sort, limit }),
     reusePrevious: reuseUnchangedReports,
   });
   const totalCount = data?.totalCount ?? 0;
