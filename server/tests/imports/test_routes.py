@@ -7,7 +7,7 @@ import xlsxwriter
 from sqlalchemy import select
 
 from berm.activity.models import ActivityEvent
-from berm.imports import service
+from berm.imports import service, staging
 from berm.limits import IMPORT_MAX_BYTES
 from berm.reports.models import Report
 from tests.imports.files import DEFAULTS
@@ -78,6 +78,23 @@ async def test_concurrent_imports_of_a_file_add_it_once(client, context, admin):
     await asyncio.gather(*(import_file(client, admin, WITH_IDS) for _ in range(2)))
 
     assert sorted(await fetch_all(context, select(Report.number))) == [1, 2]
+
+
+async def test_rows_that_are_imported_during_staging_are_not_added_again(
+    client, admin, monkeypatch
+):
+    insert_staged = staging.insert_staged
+
+    async def insert_after_another_import(*arguments):
+        monkeypatch.setattr(staging, "insert_staged", insert_staged)
+        await import_file(client, admin, WITH_IDS)
+        return await insert_staged(*arguments)
+
+    monkeypatch.setattr(staging, "insert_staged", insert_after_another_import)
+
+    result = (await import_file(client, admin, WITH_IDS)).json()
+
+    assert (result["createdCount"], result["existingCount"]) == (0, 2)
 
 
 async def test_failure_after_the_insert_writes_nothing(client, context, admin, monkeypatch):

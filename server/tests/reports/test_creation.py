@@ -102,6 +102,20 @@ async def test_a_closed_project_is_accepted(api, factory, admin):
     assert response.json()["projectId"] == str(project.id)
 
 
+async def test_an_unknown_project_is_not_found(api):
+    response = await api.create_report(projectId=uuid4())
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_a_creation_in_an_unknown_project_uses_up_no_number(api):
+    await api.create_report(projectId=uuid4())
+
+    response = await api.create_report()
+
+    assert response.json()["number"] == 1
+
+
 async def test_a_report_synced_after_its_due_date_keeps_its_dates(api, clock):
     clock.advance(timedelta(days=2))
 
