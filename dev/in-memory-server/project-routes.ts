@@ -68,13 +68,13 @@ export const PROJECT_ROUTES: Routes = {
       return toProjectResponse(state, project);
     },
   },
-  "/projects/{project_id}": {
+  "/projects/{id}": {
     patch({ state, id, input, authorise }) {
       authorise("manage_projects");
       return toProjectResponse(state, Object.assign(getById(state.projects, id), input));
     },
   },
-  "/projects/{project_id}/members": {
+  "/projects/{id}/members": {
     put({ state, id, input, authorise }) {
       authorise("manage_projects");
       return toProjectResponse(state, Object.assign(getById(state.projects, id), input));

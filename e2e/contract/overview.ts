@@ -31,9 +31,9 @@ export function testOverview(getApiUrl: () => string): void {
   });
 
   test("a project lists its assigned members", async () => {
-    const params = { path: { project_id: (await createProject(admin)).id } };
+    const params = { path: { id: (await createProject(admin)).id } };
 
-    await admin.api.PUT("/projects/{project_id}/members", {
+    await admin.api.PUT("/projects/{id}/members", {
       params,
       body: { memberIds: [admin.id] },
     });

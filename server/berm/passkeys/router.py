@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Path
 
 from berm.access.dependencies import CurrentCaller
 from berm.accounts.schemas import TokenPair
@@ -60,6 +61,8 @@ async def list_passkeys(caller: CurrentCaller, session: Session) -> PasskeyListR
     return PasskeyListResponse.model_validate({"items": passkeys})
 
 
-@router.delete("/me/passkeys/{passkey_id}", status_code=204)
-async def delete_passkey(passkey_id: UUID, caller: CurrentCaller, session: Session) -> None:
+@router.delete("/me/passkeys/{id}", status_code=204)
+async def delete_passkey(
+    passkey_id: Annotated[UUID, Path(alias="id")], caller: CurrentCaller, session: Session
+) -> None:
     await registration.delete_account_passkey(session, caller.account_id, passkey_id)

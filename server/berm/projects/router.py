@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Path
 
 from berm.access.dependencies import CurrentUser, require_permission
 from berm.access.permissions import Permission
@@ -19,6 +19,7 @@ from berm.projects.schemas import (
 
 router = APIRouter(prefix="/projects", tags=["projects"])
 
+ProjectId = Annotated[UUID, Path(alias="id")]
 ProjectManager = Annotated[User, Depends(require_permission(Permission.MANAGE_PROJECTS))]
 
 
@@ -35,17 +36,25 @@ async def create_project(
     return await load_project(session, project, now)
 
 
-@router.patch("/{project_id}")
+@router.patch("/{id}")
 async def update_project(
-    project_id: UUID, body: UpdateProjectRequest, session: Session, user: ProjectManager, now: Now
+    project_id: ProjectId,
+    body: UpdateProjectRequest,
+    session: Session,
+    user: ProjectManager,
+    now: Now,
 ) -> ProjectResponse:
     project = await service.update_project(session, user, project_id, body)
     return await load_project(session, project, now)
 
 
-@router.put("/{project_id}/members")
+@router.put("/{id}/members")
 async def set_project_members(
-    project_id: UUID, body: ProjectMembersRequest, session: Session, user: ProjectManager, now: Now
+    project_id: ProjectId,
+    body: ProjectMembersRequest,
+    session: Session,
+    user: ProjectManager,
+    now: Now,
 ) -> ProjectResponse:
     project = await service.set_project_members(session, user, project_id, body.member_ids, now)
     return await load_project(session, project, now)
